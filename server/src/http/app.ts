@@ -1,0 +1,81 @@
+import swagger from '@fastify/swagger';
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
+} from 'fastify';
+import {
+  jsonSchemaTransform,
+  validatorCompiler,
+  serializerCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import {z} from 'zod';
+import type {ServerContext} from '../context';
+import {enforceAccessLevels} from './access';
+import {ApiError, handleError} from './errors';
+
+/** A Fastify instance whose request and reply types are inferred from zod schemas. */
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+function registerSystemRoutes(api: Api, {pool}: ServerContext): void {
+  api.get(
+    '/health',
+    {
+      config: {access: 'guest'},
+      schema: {
+        summary: 'Check that the server can reach its database',
+        response: {200: z.object({status: z.literal('ok')})},
+      },
+    },
+    async () => {
+      await pool.query('select 1').catch(() => {
+        throw new ApiError(503, 'unavailable', 'The database is unreachable.');
+      });
+      return {status: 'ok' as const};
+    },
+  );
+  api.get(
+    '/openapi.json',
+    {config: {access: 'guest'}, schema: {summary: 'Get this document'}},
+    async () => api.swagger(),
+  );
+}
+
+export async function createApp(context: ServerContext): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = fastify({loggerInstance, frameworkErrors: handleError});
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError(404, 'not_found', 'There is nothing at this address.');
+  });
+
+  await app.register(swagger, {
+    openapi: {
+      info: {title: 'Foyer API', version: '1'},
+      components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
+    },
+    transform: jsonSchemaTransform,
+  });
+  await app.register(
+    async api => {
+      enforceAccessLevels(api, context);
+      registerSystemRoutes(api, context);
+      for (const feature of context.features) {
+        await feature.registerRoutes?.(api, context);
+      }
+    },
+    {prefix: '/api/v1'},
+  );
+  return app;
+}

@@ -1,0 +1,1 @@
+export type SavedSearchesTables = Record<never, never>;
