@@ -1,0 +1,3 @@
+import type {KeyCommands} from '../../src/services/keyCommands';
+
+export const browserKeyCommands: KeyCommands | undefined = undefined;

@@ -1,0 +1,13 @@
+import type {ReactElement} from 'react';
+import {Text} from '../Text';
+
+export function ErrorText({message}: {message?: string | null}): ReactElement | null {
+  if (!message) {
+    return null;
+  }
+  return (
+    <Text role="alert" aria-live="polite" variant="detail" color="danger">
+      {message}
+    </Text>
+  );
+}

@@ -1,0 +1,55 @@
+import type {TitleCard} from '@foyer/core/catalogue/titleCard';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {Touchable as GestureTouchable} from 'react-native-gesture-handler';
+import {cacheTitleCard} from '../../hooks/titles';
+import {formatTitleName} from '../../i18n/format';
+import {useStackNavigation} from '../../navigation/useStackNavigation';
+import {usePosterMenu} from '../../store/posterMenu';
+import {PRESSED_OPACITY} from '../../styles/theme';
+
+export function useOpenTitle(): (title: TitleCard) => void {
+  const navigation = useStackNavigation();
+  return title => {
+    cacheTitleCard(title);
+    navigation.push('Title', {id: title.id});
+  };
+}
+
+interface TitleLinkProps {
+  title: TitleCard;
+  /** Appended to the accessibility label, after the name and year. */
+  description?: string;
+  style?: StyleProp<ViewStyle>;
+  /** Replaces the default action, which opens the title. */
+  onPress?(): void;
+  children: ReactNode;
+}
+
+/** Opens the title on a tap and its quick-action menu on a long press. */
+export function TitleLink({
+  title,
+  description,
+  style,
+  onPress,
+  children,
+}: TitleLinkProps): ReactElement {
+  const {t} = useTranslation();
+  const openTitle = useOpenTitle();
+  const openMenu = (): void => usePosterMenu.setState({title});
+  return (
+    <GestureTouchable
+      accessible
+      role="button"
+      accessibilityLabel={[formatTitleName(title), description].filter(Boolean).join(', ')}
+      accessibilityActions={[{name: 'longpress', label: t('common.quickActions')}]}
+      onAccessibilityAction={openMenu}
+      activeOpacity={PRESSED_OPACITY}
+      onPress={onPress ?? (() => openTitle(title))}
+      onLongPress={openMenu}
+      style={style}>
+      {children}
+    </GestureTouchable>
+  );
+}

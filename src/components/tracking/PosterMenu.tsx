@@ -1,0 +1,3 @@
+export function PosterMenu(): null {
+  return null;
+}

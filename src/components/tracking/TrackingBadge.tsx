@@ -1,0 +1,3 @@
+export function TrackingBadge(_props: {titleId: string}): null {
+  return null;
+}

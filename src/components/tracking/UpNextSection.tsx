@@ -1,0 +1,3 @@
+export function UpNextSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export async function restoreLibrary(): Promise<void> {}
+
+export function useLibrarySync(): void {}

@@ -1,0 +1,1 @@
+export const filmography = {} as const;

@@ -1,0 +1,22 @@
+import {HomeScreen} from '../../screens/Home/HomeScreen';
+import {ComingSoonScreen} from '../../screens/ComingSoon/ComingSoonScreen';
+import {BrowseScreen} from '../../screens/Browse/BrowseScreen';
+import {DoubleBillScreen} from '../../screens/DoubleBill/DoubleBillScreen';
+import {CompareScreen} from '../../screens/Compare/CompareScreen';
+import type {ScreenDefinitions} from '../screenDefinition';
+
+export type DiscoveryRoutes = {
+  Home: undefined;
+  ComingSoon: undefined;
+  Browse: undefined;
+  DoubleBill: {id: string};
+  Compare: {id: string};
+};
+
+export const DISCOVERY_SCREENS: ScreenDefinitions<DiscoveryRoutes> = {
+  Home: {component: HomeScreen, path: ''},
+  ComingSoon: {component: ComingSoonScreen, path: 'coming-soon', tab: 'ComingSoonTab'},
+  Browse: {component: BrowseScreen, path: 'browse'},
+  DoubleBill: {component: DoubleBillScreen, path: 'double-bill/:id'},
+  Compare: {component: CompareScreen, path: 'compare/:id'},
+};

@@ -1,0 +1,7 @@
+import {t} from 'i18next';
+import {Linking} from 'react-native';
+import {showNotice} from './notices';
+
+export function openExternalUrl(url: string): void {
+  Linking.openURL(url).catch(() => showNotice(t('common.linkFailed'), 'danger'));
+}
