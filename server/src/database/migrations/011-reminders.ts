@@ -1,3 +1,17 @@
-import type {Kysely} from 'kysely';
+import {type Kysely, sql} from 'kysely';
 
-export async function up(_db: Kysely<unknown>): Promise<void> {}
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table reminders (
+      id uuid primary key default gen_random_uuid(),
+      user_id uuid not null references users on delete cascade,
+      title_id text collate "C" not null references titles,
+      status text not null default 'pending' check (status in ('pending', 'sent', 'cancelled')),
+      scheduled_date date,
+      failure_count integer not null default 0,
+      retry_at timestamptz,
+      unique (user_id, title_id)
+    );
+    create index on reminders (title_id, status);
+  `.execute(db);
+}
