@@ -1,8 +1,10 @@
 import type {ServerOptions} from '@foyer/server/context';
 import type {StandIns} from './devRoutes';
 
-export function createLocalIntegrations(
-  _standIns: StandIns,
-): Pick<ServerOptions, 'smsSender' | 'purchaseVerifier'> {
-  return {};
+export function createLocalIntegrations({
+  mailbox,
+}: StandIns): Pick<ServerOptions, 'smsSender' | 'purchaseVerifier'> {
+  return {
+    smsSender: {sendSms: async (to, text) => mailbox.addMail({to, subject: 'SMS', text})},
+  };
 }

@@ -1,10 +1,11 @@
-import type {Account} from '@foyer/core/accounts/account';
+import type {Preferences} from '@foyer/core/accounts/account';
+import {useGuestPreferences} from '../store/guestPreferences';
 import {useSession} from '../store/session';
 
-export type Preferences = Pick<Account, 'prefGenres' | 'prefLanguages' | 'familyMode'>;
+export type {Preferences};
 
-const DEFAULT_PREFERENCES: Preferences = {prefGenres: [], prefLanguages: [], familyMode: false};
-
+/** The account's preferences, or the device's for a guest. */
 export function usePreferences(): Preferences {
-  return useSession(state => state.account) ?? DEFAULT_PREFERENCES;
+  const guestPreferences = useGuestPreferences();
+  return useSession(state => state.account) ?? guestPreferences;
 }

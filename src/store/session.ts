@@ -4,6 +4,8 @@ import {createJSONStorage, persist} from 'zustand/middleware';
 import {getPlatform} from '../services/platform';
 import {stateStorage} from '../services/storage';
 
+export {restoreSession} from '../services/session';
+
 interface SessionState {
   token: string | null;
   /** The account whose data is on this device. It outlives an expired token. */
@@ -19,11 +21,6 @@ export const useSession = create<SessionState>()(
     skipHydration: true,
   }),
 );
-
-export async function restoreSession(): Promise<void> {
-  await useSession.persist.rehydrate();
-  useSession.setState({token: await getPlatform().tokenStore.readToken()});
-}
 
 export async function expireSession(): Promise<void> {
   useSession.setState({token: null});

@@ -20,3 +20,7 @@ export function findSessionUser(db: Database, token: string): Promise<User | und
     .where('tokenHash', '=', hashSecret(token))
     .executeTakeFirst();
 }
+
+export async function deleteSession(db: Database, token: string): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', hashSecret(token)).execute();
+}

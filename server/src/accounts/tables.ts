@@ -4,6 +4,7 @@ import type {Generated, Selectable} from 'kysely';
 interface UsersTable {
   id: Generated<string>;
   email: string | null;
+  phoneNumber: string | null;
   displayName: string;
   prefGenres: Generated<Genre[]>;
   prefLanguages: Generated<string[]>;
@@ -16,7 +17,17 @@ interface UsersTable {
 }
 export type User = Selectable<UsersTable>;
 
+interface SignInCodesTable {
+  addressHash: string;
+  codeHash: string;
+  salt: string;
+  attemptCount: number;
+  expiresAt: Date;
+}
+
 export interface AccountsTables {
   users: UsersTable;
   sessions: {tokenHash: string; userId: string; createdAt: Date};
+  signInCodes: SignInCodesTable;
+  receipts: {receiptHash: string; userId: string};
 }

@@ -5,6 +5,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table users (
       id uuid primary key default gen_random_uuid(),
       email text unique,
+      phone_number text unique,
       display_name text not null,
       pref_genres text[] not null default '{}',
       pref_languages text[] not null default '{}',
@@ -22,5 +23,19 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null
     );
     create index on sessions (user_id);
+
+    create table sign_in_codes (
+      address_hash text primary key,
+      code_hash text not null,
+      salt text not null,
+      attempt_count integer not null,
+      expires_at timestamptz not null
+    );
+
+    create table receipts (
+      receipt_hash text primary key,
+      user_id uuid not null references users on delete cascade
+    );
+    create index on receipts (user_id);
   `.execute(db);
 }
