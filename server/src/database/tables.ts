@@ -2,7 +2,6 @@ import type {CatalogueTables} from '../catalogue/tables';
 import type {AccountsTables} from '../accounts/tables';
 import type {LibraryTables} from '../library/tables';
 import type {SourcesTables} from '../sources/tables';
-import type {SearchTables} from '../search/tables';
 import type {DiscoveryTables} from '../discovery/tables';
 import type {ImportsTables} from '../imports/tables';
 import type {ListsTables} from '../lists/tables';
@@ -16,7 +15,6 @@ export type Tables = RateLimitTables &
   AccountsTables &
   LibraryTables &
   SourcesTables &
-  SearchTables &
   DiscoveryTables &
   ImportsTables &
   ListsTables &
