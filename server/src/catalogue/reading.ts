@@ -25,6 +25,13 @@ export interface CreditReading {
   character?: string;
 }
 
+export interface StudioReading {
+  /** Absent when the provider knows the studio only by name. */
+  id?: string;
+  name: string;
+  role: StudioRole;
+}
+
 export interface EpisodeReading {
   season: number;
   number: number;
@@ -64,7 +71,7 @@ export interface TitleReading {
   trailers?: Trailer[];
   watchLinks?: {serviceId: string; url: string}[];
   credits?: CreditReading[];
-  studios?: {id?: string; name: string; role: StudioRole}[];
+  studios?: StudioReading[];
   awards?: string[];
   nominations?: string[];
   awardsSummary?: string;

@@ -1,9 +1,10 @@
 import type {SeriesStatus} from '@foyer/core/catalogue/episodes';
 import type {ExternalSource} from '@foyer/core/catalogue/ids';
 import type {TitleKind} from '@foyer/core/catalogue/titleCard';
-import type {CreditRole, StudioRole} from '@foyer/core/catalogue/titlePage';
+import type {CreditRole, Provider, StudioRole} from '@foyer/core/catalogue/titlePage';
 import type {Day, PartialDate} from '@foyer/core/dates';
 import type {Generated} from 'kysely';
+import type {ImageReference, TitleReading} from './reading';
 
 export interface TitlesTable {
   id: string;
@@ -35,6 +36,12 @@ export interface TitlesTable {
   franchiseName: string | null;
   franchiseOrder: number | null;
   seriesStatus: SeriesStatus | null;
+  /** Equal for titles with the same kind, main language and set of genres. */
+  genreGroup: string | null;
+  /** Makes a change to the episodes a change to this row, which raises `updatedAt`. */
+  episodesHash: string | null;
+  /** False for a title that left the catalogue and is kept only because users reference it. */
+  isListed: Generated<boolean>;
   updatedAt: Generated<Date>;
 }
 
@@ -43,12 +50,17 @@ export type EntityKind = 'person' | 'studio';
 
 export interface CatalogueTables {
   titles: TitlesTable;
+  /** Each provider's last good reading of a stored or excluded title. */
+  titleReadings: {titleId: string; provider: Provider; reading: TitleReading; fetchedAt: Date};
+  /** Serialized replies of the title route. A write deletes the rows that it makes stale. */
+  titlePages: {titleId: string; body: string; shownTitleIds: string[]; builtAt: Date};
   /** IMDb ids that were merged into another id. */
   titleAliases: {aliasId: string; titleId: string};
   /** Known IMDb ids that the catalogue does not hold. */
   excludedTitles: {
     id: string;
     reason: ExclusionReason;
+    kind: TitleReading['kind'] | null;
     name: string;
     year: number | null;
     seriesId: string | null;
@@ -71,17 +83,38 @@ export interface CatalogueTables {
     name: string;
     description: string | null;
     imageUrl: string | null;
+    imageCreditUrl: string | null;
+    birthDate: PartialDate | null;
+    birthPlace: string | null;
+    deathDate: PartialDate | null;
+    country: string | null;
+    foundedYear: number | null;
     /** Grows with the votes of the entity's titles; ranks search results. */
     popularity: Generated<number>;
     updatedAt: Generated<Date>;
   };
+  /** The credits of stored titles, and of titles excluded as `before_1980`. */
   credits: {
     entityId: string;
     titleId: string;
     role: CreditRole | StudioRole;
     character: string | null;
+    /** The zero-based index among the title's credits with this role. */
     billingOrder: number;
+    titlePopularity: Generated<number>;
   };
+  /** Whole filmographies from Wikidata, including titles that are not stored. */
+  filmographyCredits: {
+    entityId: string;
+    titleId: string;
+    role: CreditRole | StudioRole;
+    character: string | null;
+    kind: TitleKind;
+    name: string;
+    releaseDate: PartialDate | null;
+  };
+  /** The image behind each key that the catalogue has issued. */
+  artwork: ImageReference & {key: string};
   externalIds: {
     source: ExternalSource;
     externalId: string;

@@ -18,9 +18,14 @@ export const TITLE_CARD_COLUMNS = [
   'titles.backdropUrl',
 ] as const;
 
-/** Builds the WHERE condition of `filters` for a query that includes the `titles` table. */
+/** Builds `column = any(values)`, which binds one parameter and accepts an empty list. */
+export function isAnyOf(column: string, values: readonly unknown[]): RawBuilder<SqlBool> {
+  return sql<SqlBool>`${sql.ref(column)} = any(${values})`;
+}
+
+/** Builds the WHERE condition for listed titles that match `filters`, on the `titles` table. */
 export function buildFilterCondition(filters: TitleFilters): RawBuilder<SqlBool> {
-  const conditions = [sql`true`];
+  const conditions = [sql`titles.is_listed`];
   if (filters.kind) conditions.push(sql`titles.kind = ${filters.kind}`);
   if (filters.genres?.length) conditions.push(sql`titles.genres && ${filters.genres}`);
   if (filters.languages?.length) conditions.push(sql`titles.languages && ${filters.languages}`);
@@ -41,17 +46,20 @@ export function buildFilterCondition(filters: TitleFilters): RawBuilder<SqlBool>
   return sql<SqlBool>`(${sql.join(conditions, sql` and `)})`;
 }
 
-/** Returns the stored titles among `titleIds` that match `filters`, in the order of `titleIds`. */
+/**
+ * Returns the stored titles among `titleIds` that match `filters`, in the order of `titleIds`.
+ * Without `filters` it includes unlisted titles, as a user's own library must.
+ */
 export async function findTitleCards(
   db: Database,
   titleIds: readonly string[],
-  filters: TitleFilters = {},
+  filters?: TitleFilters,
 ): Promise<TitleCard[]> {
   const cards = await db
     .selectFrom('titles')
     .select(TITLE_CARD_COLUMNS)
-    .where(sql<SqlBool>`titles.id = any(${titleIds})`)
-    .where(buildFilterCondition(filters))
+    .where(isAnyOf('titles.id', titleIds))
+    .where(filters ? buildFilterCondition(filters) : sql.lit(true))
     .execute();
   const cardsById = new Map(cards.map(card => [card.id, card]));
   return titleIds.flatMap(id => cardsById.get(id) ?? []);

@@ -20,7 +20,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       poster_url text,
       backdrop_url text,
       plot text not null default '',
-      story_text text not null default '',
+      story_text text compression lz4 not null default '',
       awards text[] not null default '{}',
       filming_locations text[] not null default '{}',
       settings text[] not null default '{}',
@@ -29,17 +29,44 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       franchise_name text,
       franchise_order integer,
       series_status text,
-      updated_at timestamptz not null default now()
+      genre_group text collate "C",
+      episodes_hash text,
+      is_listed boolean not null default true,
+      updated_at timestamptz not null default clock_timestamp()
     );
+    create index on titles (franchise_id) where franchise_id is not null;
+    create index on titles (genre_group, popularity desc);
+    create index on titles (year, kind, score) where popularity >= 1000 and is_listed;
+    create index on titles using gin (settings);
+
+    create table title_readings (
+      title_id text collate "C" not null,
+      provider text not null,
+      reading json compression lz4 not null,
+      fetched_at timestamptz not null,
+      primary key (title_id, provider)
+    );
+
+    create table title_pages (
+      title_id text collate "C" primary key references titles on delete cascade,
+      body text compression lz4 not null,
+      shown_title_ids text[] collate "C" not null,
+      built_at timestamptz not null
+    ) with (toast_tuple_target = 4080);
+    alter table title_pages alter body set storage main, alter shown_title_ids set storage main;
+    create index on title_pages using gin (shown_title_ids);
+    create index on title_pages (built_at);
 
     create table title_aliases (
       alias_id text collate "C" primary key,
       title_id text collate "C" not null references titles on delete cascade
     );
+    create index on title_aliases (title_id);
 
     create table excluded_titles (
       id text collate "C" primary key,
       reason text not null check (reason in ('before_1980', 'episode', 'adult')),
+      kind text,
       name text not null,
       year integer,
       series_id text collate "C"
@@ -64,8 +91,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       name text not null,
       description text,
       image_url text,
+      image_credit_url text,
+      birth_date text,
+      birth_place text,
+      death_date text,
+      country text,
+      founded_year integer,
       popularity bigint not null default 0,
-      updated_at timestamptz not null default now()
+      updated_at timestamptz not null default clock_timestamp()
     );
 
     create table credits (
@@ -74,9 +107,21 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       role text not null,
       character text,
       billing_order integer not null,
+      title_popularity integer not null default 0,
       primary key (entity_id, title_id, role)
     );
     create index on credits (title_id);
+
+    create table filmography_credits (
+      entity_id text collate "C" not null,
+      title_id text collate "C" not null,
+      role text not null,
+      character text,
+      kind text not null,
+      name text not null,
+      release_date text collate "C",
+      primary key (entity_id, title_id, role)
+    );
 
     create table external_ids (
       source text not null,
@@ -85,5 +130,23 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       target_id text collate "C" not null,
       primary key (source, external_id, target_kind)
     );
+    create index on external_ids (target_id);
+
+    create table artwork (
+      key text collate "C" primary key,
+      source text not null,
+      path text not null
+    );
+
+    create function set_updated_at() returns trigger language plpgsql as $$
+      begin
+        new.updated_at = clock_timestamp();
+        return new;
+      end
+    $$;
+    create trigger set_updated_at before update on titles
+      for each row when (old is distinct from new) execute function set_updated_at();
+    create trigger set_updated_at before update on entities
+      for each row when (old is distinct from new) execute function set_updated_at();
   `.execute(db);
 }
