@@ -11,7 +11,7 @@ import {initializeTranslations} from './i18n/translations';
 import {RootNavigator} from './navigation/RootNavigator';
 import {type Platform, setPlatform} from './services/platform';
 import {queryClient} from './services/queryClient';
-import {restoreSession} from './store/session';
+import {restoreSession} from './services/session';
 import {colors} from './styles/theme';
 
 /** Renders the navigator once the device's stored state is loaded. */

@@ -27,6 +27,7 @@ const App = createApp({
   notifier: createBrowserNotifier(),
   billing: createLocalBilling(),
   shareText: copyToClipboard,
+  openSettings: async () => showNotice('Allow notifications in the browser’s site settings'),
   reportError: console.error,
 });
 

@@ -1,4 +1,4 @@
-import type {Clock} from '@foyer/server/clock';
+import {type Clock, systemClock} from '@foyer/server/clock';
 
 /** A running clock with an adjustable offset from the system time. */
 export interface AdjustableClock extends Clock {
@@ -9,6 +9,7 @@ export interface AdjustableClock extends Clock {
 export function createAdjustableClock(): AdjustableClock {
   let offsetMs = 0;
   return {
+    ...systemClock,
     now: () => new Date(Date.now() + offsetMs),
     advanceBy: durationMs => {
       offsetMs += durationMs;

@@ -21,9 +21,9 @@ export interface Feature {
   registerCommands?(program: Command, runWithContext: RunWithContext): void;
   jobs?: JobDefinition[];
   /** Returns the user's rows by entity name, for the account export. */
-  exportUserData?(db: Database, userId: string): Promise<Record<string, object[]>>;
+  exportUserData?(db: Database, userId: string, now: Date): Promise<Record<string, object[]>>;
   /** Runs in the deletion transaction, before the user's row is deleted and foreign keys cascade. */
-  prepareUserDeletion?(transaction: Database, userId: string): Promise<void>;
+  prepareUserDeletion?(transaction: Database, userId: string, now: Date): Promise<void>;
   /** Runs in the transaction that merges two IMDb ids, before the title `fromId` is deleted. */
   moveTitleReferences?(transaction: Database, fromId: string, toId: string): Promise<void>;
 }

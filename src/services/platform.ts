@@ -72,6 +72,8 @@ export interface Platform {
   notifier?: Notifier;
   billing?: Billing;
   shareText(text: string): Promise<void>;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
   reportError(error: unknown): void;
   hideLaunchScreen?(): void;
 }

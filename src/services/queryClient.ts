@@ -38,6 +38,8 @@ const devicePersister = experimental_createQueryPersister({
 
 /** A query's `persister` option: stores its data on the device, so that it opens offline. */
 export const persistQuery = devicePersister.persisterFn;
+/** The same persister for useInfiniteQuery, whose option type rejects it although it works there. */
+export const persistInfiniteQuery = persistQuery as never;
 export const deleteExpiredQueries = devicePersister.persisterGc;
 
 /** Discards every cached reply, in memory and on the device, and refetches the mounted queries. */

@@ -52,7 +52,8 @@ function registerSystemRoutes(api: Api, {pool}: ServerContext): void {
 
 export async function createApp(context: ServerContext): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
-  const app = fastify({loggerInstance, frameworkErrors: handleError});
+  // No plugin timeout: the search index builds during start-up, for as long as the catalogue needs.
+  const app = fastify({loggerInstance, pluginTimeout: 0, frameworkErrors: handleError});
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

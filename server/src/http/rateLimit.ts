@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {ServerContext} from '../context';
+import type {Database} from '../database/connection';
 import type {Feature} from '../feature';
 import {hashSecret} from '../secrets';
 import {ApiError} from './errors';
@@ -16,6 +17,10 @@ export interface RateLimit {
   message: string;
 }
 
+function hashKey(limit: RateLimit, subject: string): string {
+  return hashSecret(`${limit.name}:${subject}`);
+}
+
 /**
  * Counts one hit by `subject` in PostgreSQL, so the limit holds across server processes.
  * Throws a 429 error past `limit.maxHits`. The subject is stored only as a hash.
@@ -30,7 +35,7 @@ export async function consumeRateLimit(
   const isExpired = sql`rate_limits.resets_at <= ${now}`;
   const {hitCount} = await db
     .insertInto('rateLimits')
-    .values({keyHash: hashSecret(`${limit.name}:${subject}`), hitCount: 1, resetsAt})
+    .values({keyHash: hashKey(limit, subject), hitCount: 1, resetsAt})
     .onConflict(conflict =>
       conflict.column('keyHash').doUpdateSet({
         hitCount: sql`case when ${isExpired} then 1 else rate_limits.hit_count + 1 end`,
@@ -42,6 +47,14 @@ export async function consumeRateLimit(
   if (hitCount > limit.maxHits) {
     throw new ApiError(429, 'rate_limited', limit.message);
   }
+}
+
+export async function resetRateLimit(
+  db: Database,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await db.deleteFrom('rateLimits').where('keyHash', '=', hashKey(limit, subject)).execute();
 }
 
 async function deleteExpiredRateLimits({db, clock}: ServerContext): Promise<void> {

@@ -33,6 +33,7 @@ export function createTestPlatform(overrides: Partial<Platform> = {}): Platform 
       <TextInput aria-label={label} value={value} onChangeText={onChange} />
     ),
     shareText: jest.fn(async () => {}),
+    openSettings: jest.fn(async () => {}),
     reportError: jest.fn(),
     ...overrides,
   };
