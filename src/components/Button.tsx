@@ -16,6 +16,7 @@ const LABEL_COLORS = {
 /** A labelled callback that a component renders as a button. */
 export interface Action {
   label: string;
+  icon?: IconName;
   onPress(): void;
 }
 

@@ -30,3 +30,8 @@ export function useSeasonQuery(id: string, season: number): UseQueryResult<Seaso
     persister: persistQuery,
   });
 }
+
+/** Refetches a title and its open season. */
+export function refreshTitle(id: string): Promise<void> {
+  return queryClient.invalidateQueries({queryKey: ['title', id]});
+}

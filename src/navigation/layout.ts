@@ -6,6 +6,7 @@ import {sizes, spacing} from '../styles/theme';
 const TABLET_MIN_SIDE = 600;
 const FULL_SIDEBAR_MIN_WIDTH = 1280;
 const SPLIT_VIEW_MIN_WIDTH = 740;
+const WIDE_PANE_MIN_WIDTH = 700;
 export const RAIL_WIDTH = 92;
 const SIDEBAR_WIDTH = 208;
 
@@ -53,4 +54,9 @@ export function useTabBarOffset(): number {
 export function useBottomInset(): number {
   const hasTabBar = useWindowLayout().sidebarWidth === 0;
   return useTabBarOffset() + (hasTabBar ? sizes.tabBar : 0) + spacing.lg;
+}
+
+/** True when the current pane has room for two columns. */
+export function useIsWidePane(): boolean {
+  return usePaneWidth() >= WIDE_PANE_MIN_WIDTH;
 }

@@ -19,3 +19,12 @@ export function openTab(tab: TabName): void {
 export function resetToHome(): void {
   navigationRef.resetRoot({routes: [{name: 'Tabs'}]});
 }
+
+/** Shows the Search screen itself, closing any screen above it. */
+export function openSearch(): void {
+  navigationRef.navigate(
+    'Tabs',
+    {screen: 'SearchTab', params: {screen: 'Search', pop: true}},
+    {pop: true},
+  );
+}

@@ -44,6 +44,7 @@ export const fonts = {
 } as const;
 
 export const typography = {
+  displayLarge: {fontFamily: fonts.extraBold, fontSize: 42, lineHeight: 48, letterSpacing: -1.2},
   display: {fontFamily: fonts.extraBold, fontSize: 30, lineHeight: 35, letterSpacing: -0.7},
   title: {fontFamily: fonts.extraBold, fontSize: 22, lineHeight: 27, letterSpacing: -0.4},
   heading: {fontFamily: fonts.extraBold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2},

@@ -4,6 +4,8 @@ export type ServiceKind = (typeof SERVICE_KINDS)[number];
 export interface WatchService {
   id: string;
   name: string;
+  /** The background of the service's monogram. */
+  color: string;
   kind: ServiceKind;
   /** ISO 3166 codes: the only countries served, or the countries a worldwide service omits. */
   countries: {only: string[]} | {except: string[]};
@@ -30,6 +32,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'netflix',
     name: 'Netflix',
+    color: '#C40812',
     kind: 'subscription',
     countries: WORLDWIDE,
     titleUrls: {P1874: 'https://www.netflix.com/title/$1'},
@@ -40,6 +43,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'primeVideo',
     name: 'Prime Video',
+    color: '#0563C7',
     kind: 'subscription',
     countries: WORLDWIDE,
     titleUrls: {P14440: 'https://www.primevideo.com/detail/$1'},
@@ -49,6 +53,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'disneyPlus',
     name: 'Disney+',
+    color: '#0A5468',
     kind: 'subscription',
     countries: {
       only: parseCodes(
@@ -66,6 +71,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'hboMax',
     name: 'HBO Max',
+    color: '#2B2FC9',
     kind: 'subscription',
     countries: {only: parseCodes(`US AU SG HK TW ID MY PH TH IL UA ${EUROPE} ${LATIN_AMERICA}`)},
     titleUrls: {P8298: 'https://play.hbomax.com/$1'},
@@ -75,6 +81,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'hulu',
     name: 'Hulu',
+    color: '#0B7A47',
     kind: 'subscription',
     countries: {only: ['US']},
     titleUrls: {P6466: 'https://www.hulu.com/movie/$1', P6467: 'https://www.hulu.com/series/$1'},
@@ -85,6 +92,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'paramountPlus',
     name: 'Paramount+',
+    color: '#0054D6',
     kind: 'subscription',
     countries: {only: parseCodes(`US CA AU JP GB IE AT CH DE FR IT ${LATIN_AMERICA}`)},
     titleUrls: {P13147: 'https://www.paramountplus.com/shows/video/$1/'},
@@ -94,6 +102,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'peacock',
     name: 'Peacock',
+    color: '#3A3A44',
     kind: 'subscription',
     countries: {only: ['US']},
     titleUrls: {P11815: 'https://www.peacocktv.com/stream-$1'},
@@ -103,6 +112,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'mubi',
     name: 'MUBI',
+    color: '#14209E',
     kind: 'subscription',
     countries: WORLDWIDE,
     titleUrls: {P7299: 'https://mubi.com/films/$1'},
@@ -111,6 +121,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'crunchyroll',
     name: 'Crunchyroll',
+    color: '#B8480A',
     kind: 'subscription',
     countries: {except: [...WORLDWIDE.except, 'JP']},
     titleUrls: {P11330: 'https://www.crunchyroll.com/series/$1'},
@@ -121,6 +132,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'tubi',
     name: 'Tubi',
+    color: '#5A12C4',
     kind: 'free',
     countries: {only: parseCodes('US CA AU NZ GB MX CR EC GT PA SV')},
     titleUrls: {P7760: 'https://tubitv.com/movies/$1', P7761: 'https://tubitv.com/series/$1'},
@@ -130,6 +142,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'kanopy',
     name: 'Kanopy',
+    color: '#B5401A',
     kind: 'free',
     countries: {only: parseCodes('US CA AU NZ GB')},
     titleUrls: {P7985: 'https://www.kanopy.com/product/$1'},
@@ -138,6 +151,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'hoopla',
     name: 'Hoopla',
+    color: '#14669E',
     kind: 'free',
     countries: {only: parseCodes('US CA AU NZ')},
     titleUrls: {P5680: 'https://www.hoopladigital.com/title/$1'},
@@ -146,6 +160,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'appleTv',
     name: 'Apple TV',
+    color: '#3A3A44',
     kind: 'rentOrBuy',
     countries: WORLDWIDE,
     titleUrls: {P9586: 'https://tv.apple.com/movie/$1', P9751: 'https://tv.apple.com/show/$1'},
@@ -155,6 +170,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'amazonVideo',
     name: 'Amazon Video',
+    color: '#2A3A4E',
     kind: 'rentOrBuy',
     countries: {only: ['US']},
     titleUrls: {P8055: 'https://www.amazon.com/gp/video/detail/$1'},
@@ -163,6 +179,7 @@ export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'googlePlay',
     name: 'Google Play',
+    color: '#0A7351',
     kind: 'rentOrBuy',
     countries: WORLDWIDE,
     titleUrls: {P6562: 'https://play.google.com/store/movies/details?id=$1'},

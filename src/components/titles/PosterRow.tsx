@@ -1,11 +1,11 @@
 import type {TitleCard} from '@foyer/core/catalogue/titleCard';
 import type {ReactElement} from 'react';
-import {usePaneWidth} from '../../navigation/layout';
+import {useIsWidePane} from '../../navigation/layout';
 import {Carousel} from '../Carousel';
 import {PosterTile} from './PosterTile';
 
 export function useRowPosterWidth(): number {
-  return usePaneWidth() >= 700 ? 150 : 108;
+  return useIsWidePane() ? 150 : 108;
 }
 
 interface PosterRowProps {

@@ -15,6 +15,8 @@ interface TitleRowProps {
   title: TitleCard;
   /** Replaces the line with the year, age rating and running time. */
   details?: string;
+  /** What screen readers say after the name; `details` by default. */
+  description?: string;
   /** A control beside the row, outside its touch target. It replaces the score. */
   trailing?: ReactNode;
   onPress?(): void;
@@ -25,13 +27,14 @@ interface TitleRowProps {
 export function TitleRow({
   title,
   details,
+  description = details,
   trailing,
   onPress,
   children,
 }: TitleRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      <TitleLink title={title} description={details} onPress={onPress} style={styles.link}>
+      <TitleLink title={title} description={description} onPress={onPress} style={styles.link}>
         <View>
           <Poster title={title} width={ROW_POSTER_WIDTH} />
           <TrackingBadge titleId={title.id} />

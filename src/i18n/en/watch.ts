@@ -1,1 +1,17 @@
-export const watch = {} as const;
+export const watch = {
+  title: 'Where to watch',
+  kinds: {subscription: 'Subscription', free: 'Free', rentOrBuy: 'Rent or buy'},
+  openMine: 'Open on {{service}}, one of your services',
+  open: 'Open on {{service}}',
+  search: 'Search {{service}}',
+  caveat: 'These services list this title. Check there whether it plays today, and what it costs.',
+  empty: 'No known listing in your country',
+  foreignListings_one: '{{count}} service lists it in other countries.',
+  foreignListings_other: '{{count}} services list it in other countries.',
+  network: 'Original network: {{names}}',
+  simkl: 'Simkl page',
+  editServices: 'My services',
+  country: 'Country',
+  servicesHint: 'Yours come first, and get a search link when no listing is known.',
+  noServices: 'None of the services that Foyer knows operates there.',
+} as const;

@@ -1,0 +1,55 @@
+import type {TitlePage} from '@foyer/core/catalogue/titlePage';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Section} from '../../components/Section';
+import {PosterRow} from '../../components/titles/PosterRow';
+import {formatSimilarityReason} from '../../i18n/similarity';
+import {useStackNavigation} from '../../navigation/useStackNavigation';
+import {sizes, spacing} from '../../styles/theme';
+import {useFamilyFilter} from './useFamilyFilter';
+
+export function SimilarSection({title}: {title: TitlePage}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const isAllowed = useFamilyFilter();
+  const suggestions = title.similar.filter(suggestion => isAllowed(suggestion.title));
+  const reasons = suggestions.map(suggestion => formatSimilarityReason(suggestion.reason));
+  const hasSuggestions = suggestions.length > 0;
+
+  return (
+    <Section isFullWidth title={hasSuggestions ? t('title.similar') : undefined}>
+      {hasSuggestions && (
+        <PosterRow
+          titles={suggestions.map(suggestion => suggestion.title)}
+          getCaption={(_title, index) => reasons[index]}
+        />
+      )}
+      <View style={styles.buttons}>
+        <Button
+          icon="movie-open-plus-outline"
+          label={t('title.doubleBill')}
+          onPress={() => navigation.push('DoubleBill', {id: title.id})}
+          style={styles.button}
+        />
+        <Button
+          icon="compare-horizontal"
+          label={t('title.compare')}
+          onPress={() => navigation.push('Compare', {id: title.id})}
+          style={styles.button}
+        />
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: sizes.gutter,
+  },
+  button: {flexGrow: 1},
+});
