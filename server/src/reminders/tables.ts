@@ -4,14 +4,13 @@ import type {Generated} from 'kysely';
 export interface RemindersTables {
   /** The release date is always read from the title, so a reminder follows a date that moves. */
   reminders: {
-    /** Identifies the reminder's mail. Setting a finished reminder again assigns a new id. */
     id: Generated<string>;
     userId: string;
     titleId: string;
     status: Generated<'pending' | 'sent' | 'cancelled'>;
-    /** The day for which a device has scheduled a notification. */
-    scheduledDate: Day | null;
     failureCount: Generated<number>;
     retryAt: Date | null;
   };
+  /** The notifications that each session's device has scheduled. Signing out deletes them. */
+  deviceSchedules: {reminderId: string; tokenHash: string; scheduledDate: Day};
 }

@@ -1,0 +1,39 @@
+import {titleIdSchema} from '@foyer/core/catalogue/ids';
+import type {BrowsePage, BrowseParams} from '@foyer/core/discovery/browse';
+import {sql, type SqlBool} from 'kysely';
+import {z} from 'zod';
+import {buildFilterCondition, findTitleCards} from '../catalogue/titleQueries';
+import type {Database} from '../database/connection';
+import {PAGE_SIZE, parseCursor, splitPage} from './paging';
+import {selectReleasedTitles} from './releasedTitles';
+
+const sortKeySchema = z.tuple([z.coerce.number().pipe(z.int32()), titleIdSchema]);
+
+async function findLatestYear(db: Database, params: BrowseParams): Promise<number> {
+  const currentYear = Number.parseInt(params.today, 10);
+  const latest = await selectReleasedTitles(db, {...params, yearTo: currentYear})
+    .select('year')
+    .orderBy('year', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return latest?.year ?? currentYear;
+}
+
+export async function findBrowsePage(db: Database, params: BrowseParams): Promise<BrowsePage> {
+  const year = params.year ?? (await findLatestYear(db, params));
+  let query = db
+    .selectFrom('titles')
+    .select(['id', 'popularity'])
+    .where('year', '=', year)
+    .where(buildFilterCondition(params))
+    .orderBy('popularity', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE + 1);
+  if (params.cursor) {
+    const [popularity, id] = parseCursor(params.cursor, sortKeySchema);
+    query = query.where(sql<SqlBool>`(popularity, id) < (${popularity}, ${id})`);
+  }
+  const {pageRows, nextCursor} = splitPage(await query.execute(), row => [row.popularity, row.id]);
+  const titleIds = pageRows.map(row => row.id);
+  return {year, titles: await findTitleCards(db, titleIds), nextCursor};
+}

@@ -1,0 +1,24 @@
+import type {Reminder, ReminderList} from '@foyer/core/reminders/reminder';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {api, fetchJson} from '../services/api';
+import {persistQuery, queryClient} from '../services/queryClient';
+import {useSession} from '../store/session';
+import {FOR_YOU_QUERY_KEY} from './comingSoon';
+
+const REMINDERS_QUERY_KEY = ['reminders'];
+
+/** The member's pending reminders. */
+export function useRemindersQuery(): UseQueryResult<Reminder[]> {
+  return useQuery({
+    queryKey: REMINDERS_QUERY_KEY,
+    queryFn: async () => (await fetchJson<ReminderList>('/reminders')).reminders,
+    enabled: useSession(state => state.token !== null),
+    persister: persistQuery,
+  });
+}
+
+export async function saveReminder(titleId: string, isSet: boolean): Promise<void> {
+  await api.request({method: isSet ? 'PUT' : 'DELETE', url: `/reminders/${titleId}`});
+  void queryClient.invalidateQueries({queryKey: FOR_YOU_QUERY_KEY});
+  await queryClient.invalidateQueries({queryKey: REMINDERS_QUERY_KEY});
+}
