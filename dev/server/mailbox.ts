@@ -18,10 +18,11 @@ export interface Mailbox {
 }
 
 /** Starts an SMTP server on a free loopback port that keeps received mail in memory. */
-export async function startMailbox(): Promise<Mailbox> {
+export async function startMailbox(onMail?: (mail: ReceivedMail) => void): Promise<Mailbox> {
   const receivedMail: ReceivedMail[] = [];
   const addMail = (mail: ReceivedMail): void => {
     receivedMail.unshift(mail);
+    onMail?.(mail);
   };
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],

@@ -29,7 +29,8 @@ async function prepareDatabase(databaseUrl: string): Promise<void> {
 
 async function startDevServer(): Promise<void> {
   const catalogueDirectory = process.env.CATALOGUE_DIR || undefined;
-  const standIns = {clock: createAdjustableClock(), mailbox: await startMailbox()};
+  const mailbox = await startMailbox(({to, subject}) => console.log(`To ${to}: ${subject}`));
+  const standIns = {clock: createAdjustableClock(), mailbox};
   const settings = parseSettings({
     LOG_LEVEL: 'warn',
     ARTWORK_DIR: join(__dirname, '../../.data/artwork'),

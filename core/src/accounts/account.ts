@@ -26,6 +26,7 @@ export const accountSchema = z.object({
   timeZone: z.string(),
   entitlement: entitlementSchema,
   trialEndsAt: z.string(),
+  trialDaysLeft: z.number(),
   paidUntil: z.string().nullable(),
 });
 export type Account = z.infer<typeof accountSchema>;

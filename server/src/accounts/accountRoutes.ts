@@ -1,7 +1,10 @@
 import {accountChangesSchema, accountSchema} from '@foyer/core/accounts/account';
+import {z} from 'zod';
 import type {ServerContext} from '../context';
 import {requireUser} from '../http/access';
 import type {Api} from '../http/app';
+import {deleteUser} from './deletion';
+import {redeemReceipt} from './purchases';
 import {toAccount} from './users';
 
 export function registerAccountRoutes(api: Api, context: ServerContext): void {
@@ -36,6 +39,34 @@ export function registerAccountRoutes(api: Api, context: ServerContext): void {
         .where('id', '=', requireUser(request).id)
         .returningAll()
         .executeTakeFirstOrThrow();
+      return toAccount(user, clock.now());
+    },
+  );
+
+  api.delete(
+    '/me',
+    {
+      config: {access: 'account'},
+      schema: {summary: 'Delete the account and all of its data', response: {200: z.object({})}},
+    },
+    async request => {
+      await deleteUser(context, requireUser(request));
+      return {};
+    },
+  );
+
+  api.post(
+    '/purchases',
+    {
+      config: {access: 'account'},
+      schema: {
+        summary: 'Verify a store receipt and apply its subscription to the account',
+        body: z.object({receipt: z.string().min(1)}),
+        response: {200: accountSchema},
+      },
+    },
+    async request => {
+      const user = await redeemReceipt(context, requireUser(request).id, request.body.receipt);
       return toAccount(user, clock.now());
     },
   );

@@ -5,40 +5,16 @@ import {
   signInReplySchema,
   signInRequestSchema,
 } from '@foyer/core/accounts/signIn';
-import {millisecondsInDay, millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
 import {z} from 'zod';
 import type {ServerContext} from '../context';
 import {getBearerToken} from '../http/access';
 import type {Api} from '../http/app';
 import {ApiError} from '../http/errors';
-import {consumeRateLimit, type RateLimit} from '../http/rateLimit';
+import {consumeRateLimit} from '../http/rateLimit';
 import {createSession, deleteSession} from './sessions';
 import {consumeSignInCode, sendSignInCode} from './signInCodes';
+import {consumeSendLimits, IP_LIMIT, resetSendLimits} from './signInLimits';
 import {toAccount, upsertUser} from './users';
-
-/** Counts code requests and sign-in attempts. Many users can share one IP address. */
-const IP_LIMIT: RateLimit = {
-  name: 'signInRequestsByIp',
-  maxHits: 2000,
-  windowMs: millisecondsInHour,
-  message: 'Too many sign-ins from this network. Try again in an hour.',
-};
-
-/** Count the codes sent to one e-mail address or phone number. */
-const RECIPIENT_LIMITS: RateLimit[] = [
-  {
-    name: 'signInCodesByQuarterHour',
-    maxHits: 5,
-    windowMs: 15 * millisecondsInMinute,
-    message: 'Too many codes requested. Try again in 15 minutes.',
-  },
-  {
-    name: 'signInCodesByDay',
-    maxHits: 20,
-    windowMs: millisecondsInDay,
-    message: 'Too many codes requested. Try again tomorrow.',
-  },
-];
 
 export function registerAuthRoutes(api: Api, context: ServerContext): void {
   const {db, clock, smsSender} = context;
@@ -70,9 +46,7 @@ export function registerAuthRoutes(api: Api, context: ServerContext): void {
         throw new ApiError(400, 'sms_unavailable', 'Sign in with your e-mail address instead.');
       }
       await consumeRateLimit(context, IP_LIMIT, ip);
-      for (const limit of RECIPIENT_LIMITS) {
-        await consumeRateLimit(context, limit, getAddress(body));
-      }
+      await consumeSendLimits(context, getAddress(body));
       await sendSignInCode(context, body);
       return {};
     },
@@ -97,6 +71,7 @@ export function registerAuthRoutes(api: Api, context: ServerContext): void {
           'That code is wrong or has expired. Check it, or send a new one.',
         );
       }
+      await resetSendLimits(db, getAddress(body));
       const now = clock.now();
       const user = await upsertUser(db, body, now);
       return {token: await createSession(db, user.id, now), account: toAccount(user, now)};

@@ -29,5 +29,5 @@ export interface AccountsTables {
   users: UsersTable;
   sessions: {tokenHash: string; userId: string; createdAt: Date};
   signInCodes: SignInCodesTable;
-  receipts: {receiptHash: string; userId: string};
+  subscriptions: {id: string; userId: string};
 }

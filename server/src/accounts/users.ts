@@ -1,6 +1,7 @@
 import {type Account, MAX_DISPLAY_NAME_LENGTH, TRIAL_DAY_COUNT} from '@foyer/core/accounts/account';
 import type {SignInRequest} from '@foyer/core/accounts/signIn';
-import {addHours} from 'date-fns/addHours';
+import {addMilliseconds} from 'date-fns/addMilliseconds';
+import {millisecondsInDay} from 'date-fns/constants';
 import {sql} from 'kysely';
 import type {Database} from '../database/connection';
 import {getEntitlement} from './entitlement';
@@ -25,7 +26,7 @@ export function upsertUser(
       phoneNumber,
       displayName: getDefaultDisplayName(email),
       createdAt: now,
-      trialEndsAt: addHours(now, TRIAL_DAY_COUNT * 24),
+      trialEndsAt: addMilliseconds(now, TRIAL_DAY_COUNT * millisecondsInDay),
     })
     .onConflict(conflict =>
       conflict
@@ -38,11 +39,13 @@ export function upsertUser(
 }
 
 export function toAccount(user: User, now: Date): Account {
+  const trialMsLeft = user.trialEndsAt.getTime() - now.getTime();
   return {
     ...user,
     createdAt: user.createdAt.toISOString(),
     entitlement: getEntitlement(user, now),
     trialEndsAt: user.trialEndsAt.toISOString(),
+    trialDaysLeft: Math.max(0, Math.ceil(trialMsLeft / millisecondsInDay)),
     paidUntil: user.paidUntil?.toISOString() ?? null,
   };
 }

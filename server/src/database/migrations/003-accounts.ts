@@ -32,10 +32,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       expires_at timestamptz not null
     );
 
-    create table receipts (
-      receipt_hash text primary key,
+    create table subscriptions (
+      id text primary key,
       user_id uuid not null references users on delete cascade
     );
-    create index on receipts (user_id);
+    create index on subscriptions (user_id);
   `.execute(db);
 }
