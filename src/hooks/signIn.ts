@@ -5,8 +5,11 @@ import {
   type SignInRequest,
 } from '@foyer/core/accounts/signIn';
 import {useMutation, type UseMutationResult, useQuery} from '@tanstack/react-query';
-import {api, fetchJson} from '../services/api';
-import {startSession} from '../services/session';
+import {api, fetchJson, hasErrorCode} from '../services/api';
+import {showError} from '../services/notices';
+import {getPlatform} from '../services/platform';
+import {endSession, startSession} from '../services/session';
+import {useSession} from '../store/session';
 import {usePreferences} from './preferences';
 
 export function useHasSmsSignIn(): boolean {
@@ -33,7 +36,29 @@ export function useSignInMutation(): UseMutationResult<void, Error, SignInReques
       const preferences = {prefGenres, prefLanguages, familyMode};
       const {data} = await api.post<SignInReply>('/auth/session', {...request, preferences});
       await startSession(data);
+      if (data.account.entitlement === 'trial') {
+        const {billing, reportError} = getPlatform();
+        billing?.startTrial().catch(reportError);
+      }
     },
     onError: undefined,
   });
+}
+
+/** Signs out on the device at once, and revokes the token when the server is reachable. */
+export function useSignOut(): () => void {
+  const revokeToken = useMutation({
+    mutationFn: (token: string) =>
+      api.delete('/auth/session', {headers: {Authorization: `Bearer ${token}`}}),
+    networkMode: 'online',
+    retry: (_failureCount, error) => hasErrorCode(error, 'offline'),
+    onError: undefined,
+  });
+  return () => {
+    const {token} = useSession.getState();
+    if (token) {
+      revokeToken.mutate(token);
+    }
+    endSession().catch(showError);
+  };
 }

@@ -4,8 +4,6 @@ import {createJSONStorage, persist} from 'zustand/middleware';
 import {getPlatform} from '../services/platform';
 import {stateStorage} from '../services/storage';
 
-export {restoreSession} from '../services/session';
-
 interface SessionState {
   token: string | null;
   /** The account whose data is on this device. It outlives an expired token. */

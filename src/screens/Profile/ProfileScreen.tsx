@@ -1,6 +1,35 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
+import {ScreenScroll} from '../../components/ScreenScroll';
+import {useAccountRefresh} from '../../hooks/account';
+import {useSession} from '../../store/session';
+import {AboutSection} from './AboutSection';
+import {AccountSection} from './AccountSection';
+import {DataSection} from './DataSection';
+import {MemberSection} from './MemberSection';
+import {PreferencesSection} from './PreferencesSection';
+import {SignInSection} from './SignInSection';
 
 export function ProfileScreen(): ReactElement {
-  return <Screen title="Profile" />;
+  const {t} = useTranslation();
+  const {token, account} = useSession();
+  const refreshAccount = useAccountRefresh();
+  const isSignedIn = token !== null && account !== null;
+
+  return (
+    <Screen title={t('common.tabs.ProfileTab')} isNarrow>
+      <ScreenScroll onRefresh={token ? refreshAccount : undefined}>
+        {isSignedIn ? (
+          <MemberSection account={account} />
+        ) : (
+          <SignInSection expiredAccount={account} />
+        )}
+        <PreferencesSection />
+        {isSignedIn && <DataSection />}
+        {account && <AccountSection canDelete={isSignedIn} />}
+        <AboutSection />
+      </ScreenScroll>
+    </Screen>
+  );
 }
