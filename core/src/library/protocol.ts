@@ -37,8 +37,16 @@ export const changePageSchema = titleDetailsSchema.extend({
 });
 export type ChangePage = z.infer<typeof changePageSchema>;
 
-export const pushRequestSchema = z.object({
-  since: revisionSchema,
+export const pullRequestSchema = z.object({
+  since: z.coerce.number().int().nonnegative().default(0),
+  accountId: z
+    .uuid()
+    .optional()
+    .describe("The account whose library the device holds. It must be the token's account."),
+});
+export type PullRequest = z.infer<typeof pullRequestSchema>;
+
+export const pushRequestSchema = pullRequestSchema.extend({
   writes: z
     .array(z.union([libraryWriteSchema, z.object({id: z.uuid()})]))
     .max(MAX_WRITES_PER_PUSH)

@@ -1,6 +1,6 @@
 import {getRecordKey, mergeChange} from '@foyer/core/library/merge';
 import type {LibraryChange, LibraryRecord} from '@foyer/core/library/records';
-import {sql} from 'kysely';
+import {isAnyOf} from '../catalogue/titleQueries';
 import type {Database} from '../database/connection';
 import {findRecords, storeRecords} from './recordQueries';
 
@@ -29,7 +29,7 @@ export async function applyLibraryChanges(
 ): Promise<void> {
   const revision = await lockLibrary(transaction, userId);
   const titleIds = [...new Set(changes.map(change => change.titleId))];
-  const storedRecords = await findRecords(transaction, userId, sql`title_id = any(${titleIds})`);
+  const storedRecords = await findRecords(transaction, userId, isAnyOf('titleId', titleIds));
   const storedByKey = new Map(storedRecords.map(record => [getRecordKey(record), record]));
 
   const changedByKey = new Map<string, LibraryRecord>();

@@ -1,6 +1,6 @@
 import type {ChangePage, TitleDetails} from '@foyer/core/library/protocol';
-import {sql, type SqlBool} from 'kysely';
-import {findTitleCards} from '../catalogue/titleQueries';
+import {sql} from 'kysely';
+import {findTitleCards, isAnyOf} from '../catalogue/titleQueries';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {findRecords} from './recordQueries';
@@ -18,7 +18,7 @@ async function findSchedules(
     .innerJoin('episodes', 'episodes.titleId', 'followedTitles.titleId')
     .select(['episodes.titleId', 'season', 'number', 'name', 'airDate'])
     .where('userId', '=', userId)
-    .where(sql<SqlBool>`followed_titles.title_id = any(${titleIds})`)
+    .where(isAnyOf('followedTitles.titleId', titleIds))
     .orderBy('season')
     .orderBy('number')
     .execute();
@@ -33,7 +33,7 @@ async function findAliases(db: Database, titleIds: string[]): Promise<ChangePage
   const rows = await db
     .selectFrom('titleAliases')
     .select(['aliasId', 'titleId'])
-    .where(sql<SqlBool>`title_id = any(${titleIds})`)
+    .where(isAnyOf('titleId', titleIds))
     .execute();
   return Object.fromEntries(rows.map(row => [row.aliasId, row.titleId]));
 }

@@ -1,18 +1,31 @@
 import {
   changePageSchema,
+  type PullRequest,
+  pullRequestSchema,
   pushReplySchema,
   pushRequestSchema,
   titleDetailsSchema,
 } from '@foyer/core/library/protocol';
+import type {FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import type {ServerContext} from '../context';
 import {requireUser} from '../http/access';
 import type {Api} from '../http/app';
+import {ApiError} from '../http/errors';
 import {applyDeviceWrites} from './applyWrites';
 import {readChangePage, readUpdatedTitles} from './changePages';
 
 /** Fits a full batch in which every write has a note of the maximum length. */
 const PUSH_BODY_LIMIT_BYTES = 6 * 1024 * 1024;
+
+/** Returns the user's id, unless the device pairs the token with another account's library. */
+function requireOwnerId(request: FastifyRequest, {accountId}: PullRequest): string {
+  const {id} = requireUser(request);
+  if (accountId !== undefined && accountId !== id) {
+    throw new ApiError(409, 'account_mismatch', 'This library belongs to another account.');
+  }
+  return id;
+}
 
 export function registerLibraryRoutes(api: Api, context: ServerContext): void {
   api.get(
@@ -21,11 +34,11 @@ export function registerLibraryRoutes(api: Api, context: ServerContext): void {
       config: {access: 'account'},
       schema: {
         summary: 'Get one page of the library records that changed after a revision',
-        querystring: z.object({since: z.coerce.number().int().nonnegative().default(0)}),
+        querystring: pullRequestSchema,
         response: {200: changePageSchema},
       },
     },
-    request => readChangePage(context, requireUser(request).id, request.query.since),
+    request => readChangePage(context, requireOwnerId(request, request.query), request.query.since),
   );
 
   api.post(
@@ -40,7 +53,7 @@ export function registerLibraryRoutes(api: Api, context: ServerContext): void {
       },
     },
     async request => {
-      const userId = requireUser(request).id;
+      const userId = requireOwnerId(request, request.body);
       const rejections = await applyDeviceWrites(context, userId, request.body.writes);
       return {rejections, page: await readChangePage(context, userId, request.body.since)};
     },

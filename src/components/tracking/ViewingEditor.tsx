@@ -1,0 +1,105 @@
+import {toLocalDay} from '@foyer/core/dates';
+import type {DiaryItem} from '@foyer/core/library/diary';
+import {type Viewing, viewingSchema} from '@foyer/core/library/records';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {type ReactElement, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {deleteViewing, updateViewing} from '../../services/tracking';
+import {spacing} from '../../styles/theme';
+import {Button} from '../Button';
+import {Sheet} from '../Sheet';
+import {Text} from '../Text';
+import {ViewingFields} from './ViewingFields';
+
+interface ViewingEditorProps {
+  item: DiaryItem;
+  isVisible: boolean;
+  onClose(): void;
+}
+
+/** Edits or deletes a diary entry. It asks for confirmation inline, since sheets do not stack. */
+export function ViewingEditor({item, isVisible, onClose}: ViewingEditorProps): ReactElement {
+  const {t} = useTranslation();
+  const [confirmation, setConfirmation] = useState<'delete' | 'discard'>();
+  const {watchedOn, rating, note} = item.entry.fields;
+  const {
+    control,
+    handleSubmit,
+    setError,
+    formState: {isDirty},
+  } = useForm<Viewing>({
+    resolver: zodResolver(viewingSchema),
+    defaultValues: {watchedOn, rating, note: note ?? ''},
+  });
+
+  const saveViewing = (viewing: Viewing): void => {
+    // An unchanged date is accepted: it can be tomorrow's after travel across time zones.
+    const newDay = viewing.watchedOn === watchedOn ? null : viewing.watchedOn;
+    if (newDay && newDay > toLocalDay(new Date())) {
+      setError('watchedOn', {message: t('library.editor.futureDate')});
+      return;
+    }
+    onClose();
+    updateViewing(item, {...viewing, note: viewing.note || null});
+  };
+
+  const handleConfirm = (): void => {
+    onClose();
+    if (confirmation === 'delete') {
+      deleteViewing(item);
+    }
+  };
+
+  const footer = confirmation ? (
+    <>
+      <Text role="alert" aria-live="polite" variant="strong" align="center">
+        {t(`library.editor.${confirmation}.question`)}
+      </Text>
+      <View style={styles.buttons}>
+        <Button
+          label={t('library.editor.keepEditing')}
+          onPress={() => setConfirmation(undefined)}
+          style={styles.button}
+        />
+        <Button
+          variant="danger"
+          label={t(`library.editor.${confirmation}.confirm`)}
+          onPress={handleConfirm}
+          style={styles.button}
+        />
+      </View>
+    </>
+  ) : (
+    <View style={styles.buttons}>
+      <Button
+        variant="danger"
+        label={t('library.editor.delete.label')}
+        onPress={() => setConfirmation('delete')}
+        style={styles.button}
+      />
+      <Button
+        variant="primary"
+        label={t('common.save')}
+        onPress={() => handleSubmit(saveViewing)()}
+        style={styles.button}
+      />
+    </View>
+  );
+
+  return (
+    <Sheet
+      title={item.card.name}
+      isVisible={isVisible}
+      onDismiss={isDirty ? () => setConfirmation('discard') : onClose}
+      footer={footer}>
+      <ViewingFields control={control} initialDay={watchedOn} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  button: {flexGrow: 1},
+});

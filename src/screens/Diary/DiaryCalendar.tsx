@@ -1,0 +1,91 @@
+import type {Day} from '@foyer/core/dates';
+import {isWatchedIn, listDiaryPeriods, toMonth} from '@foyer/core/library/diary';
+import {type ReactElement, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {IconButton} from '../../components/IconButton';
+import {ScreenList} from '../../components/ScreenList';
+import {Text} from '../../components/Text';
+import {useToday} from '../../hooks/clock';
+import {syncLibrary} from '../../hooks/librarySync';
+import {formatDate} from '../../i18n/format';
+import {usePaneWidth} from '../../navigation/layout';
+import {sizes, spacing} from '../../styles/theme';
+import type {DiaryViewProps} from './DiaryList';
+import {DiaryRow} from './DiaryRow';
+import {MonthGrid} from './MonthGrid';
+
+const MAX_CALENDAR_WIDTH = 460;
+
+/** One month and its viewings. The arrows skip months that have none. */
+export function DiaryCalendar({items, onEdit}: DiaryViewProps): ReactElement {
+  const {t} = useTranslation();
+  const currentMonth = toMonth(useToday());
+  const width = Math.min(MAX_CALENDAR_WIDTH, usePaneWidth() - 2 * sizes.gutter);
+  const [{month, day}, setSelection] = useState<{month: string; day?: Day}>({month: currentMonth});
+
+  const months = useMemo(
+    () =>
+      listDiaryPeriods(
+        items.map(item => item.entry),
+        currentMonth,
+      ),
+    [items, currentMonth],
+  );
+  const monthItems = useMemo(
+    () => items.filter(({entry}) => isWatchedIn(entry, month)),
+    [items, month],
+  );
+  const earlierMonth = months.find(candidate => candidate < month);
+  const laterMonth = months.filter(candidate => candidate > month).at(-1);
+
+  const calendar = (
+    <View style={[styles.calendar, {width}]}>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-left"
+          label={t('library.diary.earlierMonth')}
+          disabled={!earlierMonth}
+          onPress={() => setSelection({month: earlierMonth ?? month})}
+        />
+        <View style={styles.title}>
+          <Text role="heading" aria-live="polite" variant="heading" align="center">
+            {formatDate(month)}
+          </Text>
+          <Text variant="detail" color="textMuted" align="center">
+            {t('library.viewingCount', {count: monthItems.length})}
+          </Text>
+        </View>
+        <IconButton
+          icon="chevron-right"
+          label={t('library.diary.laterMonth')}
+          disabled={!laterMonth}
+          onPress={() => setSelection({month: laterMonth ?? month})}
+        />
+      </View>
+      <MonthGrid
+        month={month}
+        items={monthItems}
+        width={width}
+        selectedDay={day}
+        onSelectDay={newDay => setSelection({month, day: newDay === day ? undefined : newDay})}
+      />
+    </View>
+  );
+
+  return (
+    <ScreenList
+      data={monthItems.filter(({entry}) => isWatchedIn(entry, day ?? month))}
+      keyExtractor={({entry}) => entry.entryId}
+      renderItem={({item}) => <DiaryRow {...item} onEdit={onEdit} />}
+      ListHeaderComponent={calendar}
+      onRefresh={syncLibrary}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: {alignSelf: 'center', gap: spacing.md, paddingVertical: spacing.md},
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  title: {flex: 1},
+});

@@ -1,0 +1,55 @@
+import {listDiary} from '@foyer/core/library/diary';
+import {type ReactElement, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Screen} from '../../components/Screen';
+import {ScreenScroll} from '../../components/ScreenScroll';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {EmptyLibraryState} from '../../components/tracking/EmptyLibraryState';
+import {useViewingEditor} from '../../components/tracking/useViewingEditor';
+import {useLibraryTitles} from '../../hooks/library';
+import {syncLibrary} from '../../hooks/librarySync';
+import {sizes, spacing} from '../../styles/theme';
+import {DiaryCalendar} from './DiaryCalendar';
+import {DiaryList} from './DiaryList';
+
+const MODES = ['list', 'calendar'] as const;
+
+export function DiaryScreen(): ReactElement {
+  const {t} = useTranslation();
+  const titles = useLibraryTitles();
+  const items = useMemo(() => listDiary(titles), [titles]);
+  const [mode, setMode] = useState<(typeof MODES)[number]>('list');
+  const {editor, openEditor} = useViewingEditor();
+  const DiaryView = mode === 'list' ? DiaryList : DiaryCalendar;
+
+  return (
+    <Screen isNarrow title={t('library.diary.title')}>
+      {items.length > 0 ? (
+        <>
+          <View style={styles.modes}>
+            <SegmentedControl
+              options={MODES.map(value => ({value, label: t(`library.diary.${value}`)}))}
+              value={mode}
+              onChange={value => setMode(value)}
+            />
+          </View>
+          <DiaryView items={items} onEdit={openEditor} />
+        </>
+      ) : (
+        <ScreenScroll onRefresh={syncLibrary}>
+          <EmptyLibraryState
+            icon="calendar-month-outline"
+            title={t('library.diary.emptyTitle')}
+            message={t('library.diary.emptyMessage')}
+          />
+        </ScreenScroll>
+      )}
+      {editor}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  modes: {paddingHorizontal: sizes.gutter, paddingBottom: spacing.xs},
+});
