@@ -34,10 +34,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       is_listed boolean not null default true,
       updated_at timestamptz not null default clock_timestamp()
     );
-    create index on titles (franchise_id) where franchise_id is not null;
+    create index on titles (franchise_id, popularity desc) where franchise_id is not null;
     create index on titles (genre_group, popularity desc);
     create index on titles (year, kind, score) where popularity >= 1000 and is_listed;
-    create index on titles using gin (settings);
+    create index on titles ((settings[1]), popularity desc) where settings[1] is not null;
 
     create table title_readings (
       title_id text collate "C" not null,
