@@ -2,7 +2,7 @@ import type {PartialDate} from '@foyer/core/dates';
 import type {ImageReference} from '@foyer/server/catalogue/reading';
 import type {SampleTitle} from '../sampleTitle';
 
-export type SampleImageType = 'poster' | 'backdrop' | 'still' | 'portrait' | 'logo';
+type SampleImageType = 'poster' | 'backdrop' | 'still' | 'portrait' | 'logo';
 
 export function createImageReference(type: SampleImageType, key: string): ImageReference {
   return {source: 'local', path: `${type}/${key}`};
