@@ -70,11 +70,12 @@ export function joinRound(
   });
 }
 
-/** Deletes a participant and their votes. The caller holds the round's lock. */
+/** Deletes a participant and their votes, then recounts. The caller holds the round's lock. */
 export async function deleteParticipant(
   transaction: Database,
   round: RoundState,
   participantId: string,
+  now: Date,
 ): Promise<void> {
   if (round.participants.every(participant => participant.id === participantId)) {
     await transaction.deleteFrom('rounds').where('code', '=', round.code).execute();
@@ -84,6 +85,7 @@ export async function deleteParticipant(
     .deleteFrom('roundParticipants')
     .where(eb => eb.and({id: participantId, roundCode: round.code}))
     .execute();
+  await updateWinner(transaction, round.code, now);
 }
 
 /** A participant may remove themselves. The host may remove anyone, such as an absent voter. */
@@ -97,9 +99,6 @@ export function removeParticipant(
     if (caller.id !== participantId && caller.id !== round.participants[0].id) {
       throw new ApiError(403, 'host_only', 'Only the host can remove someone.');
     }
-    await deleteParticipant(transaction, round, participantId);
-    if (round.expiresAt > clock.now()) {
-      await updateWinner(transaction, code);
-    }
+    await deleteParticipant(transaction, round, participantId, clock.now());
   });
 }

@@ -71,7 +71,7 @@ export function castVote(
       .insertInto('roundVotes')
       .values({participantId: caller.id, titleId, yes})
       .execute();
-    await updateWinner(transaction, code);
+    await updateWinner(transaction, code, clock.now());
   });
 }
 

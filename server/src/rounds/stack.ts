@@ -1,8 +1,8 @@
 import type {TitleFilters} from '@foyer/core/catalogue/filters';
 import {toUtcDay} from '@foyer/core/dates';
 import {sql, type SqlBool} from 'kysely';
-import {buildFilterCondition} from '../catalogue/titleQueries';
 import type {Database} from '../database/connection';
+import {selectReleasedTitles} from '../discovery/releasedTitles';
 
 const STACK_SIZE = 30;
 /** A stack is sampled from this many of the best-known matches, so people recognize its titles. */
@@ -15,12 +15,7 @@ export async function buildStack(
   now: Date,
   excludedIds: string[] = [],
 ): Promise<string[]> {
-  const candidates = db
-    .selectFrom('titles')
-    .select('id')
-    .where(buildFilterCondition(filters))
-    // Padding makes a date known only to the year or month count as released once that has passed.
-    .where(sql<SqlBool>`rpad(coalesce(release_date, year::text), 10, '-99') <= ${toUtcDay(now)}`)
+  const candidates = selectReleasedTitles(db, {...filters, today: toUtcDay(now)})
     .where(sql<SqlBool>`id <> all(${excludedIds})`)
     .orderBy('popularity', 'desc')
     .limit(CANDIDATE_COUNT);

@@ -1,7 +1,7 @@
 import {findWinnerId, isStackExhausted, type Voter} from '@foyer/core/rounds/outcome';
 import type {Round, RoundStatus} from '@foyer/core/rounds/round';
-import {type Selectable, sql, type SqlBool} from 'kysely';
-import {TITLE_CARD_COLUMNS} from '../catalogue/titleQueries';
+import {type Selectable, sql} from 'kysely';
+import {isAnyOf, TITLE_CARD_COLUMNS} from '../catalogue/titleQueries';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {ApiError} from '../http/errors';
@@ -30,7 +30,13 @@ export interface RoundState extends Selectable<RoundsTable> {
 
 export async function findRoundState(db: Database, code: string): Promise<RoundState | undefined> {
   const {rows} = await sql<RoundState>`
-    select rounds.*, json_agg(json_build_object(
+    select code, filters, previous_title_ids, winner_id, expires_at,
+    -- The catalogue may delete a title during a round.
+    array(
+      select id from unnest(stack) with ordinality as entry (id, index)
+      join titles using (id) order by index
+    ) as stack,
+    json_agg(json_build_object(
       'id', participant.id,
       'joinOrder', join_order,
       'displayName', display_name,
@@ -93,9 +99,9 @@ export function assertNotExpired(round: RoundState, now: Date): void {
 }
 
 /** Stores the winner if the votes now produce one. The caller holds the round's lock. */
-export async function updateWinner(transaction: Database, code: string): Promise<void> {
+export async function updateWinner(transaction: Database, code: string, now: Date): Promise<void> {
   const round = await findRoundState(transaction, code);
-  if (!round || round.winnerId) {
+  if (!round || getRoundStatus(round, now) !== 'open') {
     return;
   }
   const winnerId = findWinnerId(round.stack, round.participants);
@@ -113,7 +119,7 @@ export async function getRound(
   const titles = await db
     .selectFrom('titles')
     .select([...TITLE_CARD_COLUMNS, 'plot'])
-    .where(sql<SqlBool>`id = any(${[...nextIds, round.winnerId]})`)
+    .where(isAnyOf('id', [...nextIds, round.winnerId]))
     .execute();
   return {
     code,

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import type {Database} from '../database/connection';
 import {deleteParticipant} from './participants';
-import {findRoundState, getRoundStatus, lockRound, updateWinner} from './state';
+import {findRoundState, getRoundStatus, lockRound} from './state';
 
 function findParticipations(
   db: Database,
@@ -19,6 +19,7 @@ function findParticipations(
 export async function exportRounds(
   db: Database,
   userId: string,
+  now: Date,
 ): Promise<Record<string, object[]>> {
   const pickRounds = [];
   for (const {id, roundCode} of await findParticipations(db, userId)) {
@@ -37,18 +38,21 @@ export async function exportRounds(
       hostId: participants[0].id,
       participants: participants.map(participant => participant.id),
       votes,
-      status: getRoundStatus(round, new Date()),
+      status: getRoundStatus(round, now),
     });
   }
   return {pickRounds};
 }
 
-export async function leaveAllRounds(transaction: Database, userId: string): Promise<void> {
+export async function leaveAllRounds(
+  transaction: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
   for (const {id, roundCode} of await findParticipations(transaction, userId)) {
     const round = await lockRound(transaction, roundCode);
     if (round) {
-      await deleteParticipant(transaction, round, id);
-      await updateWinner(transaction, roundCode);
+      await deleteParticipant(transaction, round, id, now);
     }
   }
 }

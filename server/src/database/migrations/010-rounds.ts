@@ -7,7 +7,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       filters jsonb not null,
       stack text[] not null,
       previous_title_ids text[] not null default '{}',
-      winner_id text collate "C",
+      winner_id text collate "C" references titles,
       expires_at timestamptz not null
     );
 
