@@ -9,6 +9,7 @@ import {api, fetchJson, hasErrorCode} from '../services/api';
 import {showError} from '../services/notices';
 import {getPlatform} from '../services/platform';
 import {endSession, startSession} from '../services/session';
+import {useGuestPreferences} from '../store/guestPreferences';
 import {useSession} from '../store/session';
 import {usePreferences} from './preferences';
 
@@ -30,10 +31,10 @@ export function useSendCodeMutation(): UseMutationResult<unknown, Error, Recipie
 }
 
 export function useSignInMutation(): UseMutationResult<void, Error, SignInRequest> {
-  const {prefGenres, prefLanguages, familyMode} = usePreferences();
+  const {familyMode} = usePreferences();
   return useMutation({
     mutationFn: async request => {
-      const preferences = {prefGenres, prefLanguages, familyMode};
+      const preferences = {...useGuestPreferences.getState(), familyMode};
       const {data} = await api.post<SignInReply>('/auth/session', {...request, preferences});
       await startSession(data);
       if (data.account.entitlement === 'trial') {

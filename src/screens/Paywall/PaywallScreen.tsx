@@ -20,14 +20,17 @@ export function PaywallScreen(): ReactElement {
   const account = useSession(state => state.account);
   const {billing} = getPlatform();
   const isActive = account?.entitlement === 'active';
-  const closePaywall = (): void => navigation.goBack();
   useAccountRefresh();
 
   return (
     <Screen title={t('account.plan.title')} offlineMessage={t('account.paywall.offline')} isNarrow>
       <ScreenScroll>
         <Section>
-          {account && <Text variant="display">{formatPlanStatus(account)}</Text>}
+          {account && (
+            <Text variant="display" aria-live="polite">
+              {formatPlanStatus(account)}
+            </Text>
+          )}
           <Text color="textSecondary">
             {t(isActive ? 'account.paywall.activeIntro' : 'account.paywall.intro')}
           </Text>
@@ -38,10 +41,8 @@ export function PaywallScreen(): ReactElement {
           </Card>
         </Section>
         <Section>
-          {isActive && <Button label={t('common.done')} onPress={closePaywall} />}
-          {!isActive && billing && (
-            <PurchaseOptions billing={billing} onSubscribed={closePaywall} />
-          )}
+          {isActive && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+          {!isActive && billing && <PurchaseOptions billing={billing} />}
           {!isActive && !billing && (
             <ListRow
               icon="store-off-outline"

@@ -10,16 +10,10 @@ import {usePlansQuery, useStoreMutation} from '../../hooks/billing';
 import {useIsOnline} from '../../hooks/connection';
 import {RequestError} from '../../services/api';
 import type {Billing} from '../../services/billing';
-import {showNotice} from '../../services/notices';
 import {radii, spacing} from '../../styles/theme';
 import {PLAN_OPTION_HEIGHT, PlanOption} from './PlanOption';
 
-interface PurchaseOptionsProps {
-  billing: Billing;
-  onSubscribed(): void;
-}
-
-export function PurchaseOptions({billing, onSubscribed}: PurchaseOptionsProps): ReactElement {
+export function PurchaseOptions({billing}: {billing: Billing}): ReactElement {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const plansQuery = usePlansQuery(billing);
@@ -30,20 +24,14 @@ export function PurchaseOptions({billing, onSubscribed}: PurchaseOptionsProps): 
   const planId = selectedPlanId ?? plansQuery.data?.[0]?.id;
   const isDisabled = !isOnline || purchase.isPending || restore.isPending;
 
-  const handleResult = (isSubscribed: boolean | undefined, error: Error | null): void => {
-    if (error) {
-      setErrorMessage(
-        error instanceof RequestError ? error.message : t('account.paywall.storeError'),
-      );
-    } else if (isSubscribed) {
-      showNotice(t('account.paywall.subscribed'));
-      onSubscribed();
-    }
-  };
+  const showStoreError = (error: Error): void =>
+    setErrorMessage(
+      error instanceof RequestError ? error.message : t('account.paywall.storeError'),
+    );
 
   const purchasePlan = (id: string): void => {
     setErrorMessage(undefined);
-    purchase.mutate(id, {onSettled: handleResult});
+    purchase.mutate(id, {onError: showStoreError});
   };
 
   const restorePurchases = (): void => {
@@ -51,7 +39,7 @@ export function PurchaseOptions({billing, onSubscribed}: PurchaseOptionsProps): 
     restore.mutate(undefined, {
       onSuccess: isSubscribed =>
         !isSubscribed && setErrorMessage(t('account.paywall.nothingToRestore')),
-      onSettled: handleResult,
+      onError: showStoreError,
     });
   };
 

@@ -73,7 +73,7 @@ export function CodeForm({recipient, onChangeRecipient, onSignedIn}: CodeFormPro
           autoComplete="one-time-code"
           style={styles.code}
           onChangeText={text => field.onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
-          onSubmitEditing={submitForm}
+          onSubmitEditing={signIn.isPending ? undefined : submitForm}
         />
         <Button
           variant="primary"

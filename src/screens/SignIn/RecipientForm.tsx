@@ -64,7 +64,7 @@ export function RecipientForm({initialRecipient, onCodeSent}: RecipientFormProps
               autoCorrect={false}
               enterKeyHint="send"
               onChangeText={field.onChange}
-              onSubmitEditing={submitForm}
+              onSubmitEditing={sendCode.isPending ? undefined : submitForm}
             />
           )}
         />
