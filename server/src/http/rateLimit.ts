@@ -49,6 +49,23 @@ export async function consumeRateLimit(
   }
 }
 
+/** Throws a 429 error when `subject` has no hits left, without counting a hit. */
+export async function assertWithinRateLimit(
+  {db, clock}: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const counter = await db
+    .selectFrom('rateLimits')
+    .select('hitCount')
+    .where('keyHash', '=', hashKey(limit, subject))
+    .where('resetsAt', '>', clock.now())
+    .executeTakeFirst();
+  if (counter && counter.hitCount >= limit.maxHits) {
+    throw new ApiError(429, 'rate_limited', limit.message);
+  }
+}
+
 export async function resetRateLimit(
   db: Database,
   limit: RateLimit,
