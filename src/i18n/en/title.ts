@@ -1,6 +1,8 @@
 export const title = {
   outsideLibrary: 'Outside the library',
   outsideLibraryMessage: 'Foyer covers films and series from 1980 on.',
+  episodeLink: 'That’s an episode',
+  openSeries: 'Open the series',
   notFound: 'Not found',
   searchInstead: 'Search Foyer',
   directedBy: 'Directed by',

@@ -14,7 +14,10 @@ export function SimilarSection({title}: {title: TitlePage}): ReactElement {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const isAllowed = useFamilyFilter();
-  const suggestions = title.similar.filter(suggestion => isAllowed(suggestion.title));
+  // Franchise parts have their own section.
+  const suggestions = title.similar.filter(
+    suggestion => suggestion.reason.type !== 'franchise' && isAllowed(suggestion.title),
+  );
   const reasons = suggestions.map(suggestion => formatSimilarityReason(suggestion.reason));
   const hasSuggestions = suggestions.length > 0;
 

@@ -18,6 +18,7 @@ import {colors, radii, spacing} from '../../styles/theme';
 
 /** Above this text scale, the name needs the poster's share of the width. */
 const MAX_FONT_SCALE_BESIDE_POSTER = 1.3;
+const MAX_GENRE_COUNT = 3;
 
 function formatYears({year}: TitleCard, series: TitlePage['series'] = null): string {
   if (year === null) {
@@ -87,9 +88,12 @@ export function TitleHero({card, page}: {card: TitleCard; page?: TitlePage}): Re
         <View style={styles.text}>
           <Countdown releaseDate={card.releaseDate} />
           <HeroName name={card.name} />
-          <Text variant="label" color="textSecondary">
-            {details}
-          </Text>
+          <Text variant="label">{details}</Text>
+          {card.genres.length > 0 && (
+            <Text variant="detail" color="textSecondary">
+              {card.genres.slice(0, MAX_GENRE_COUNT).join(', ')}
+            </Text>
+          )}
         </View>
       </View>
     </Hero>
@@ -100,5 +104,5 @@ const styles = StyleSheet.create({
   dimmed: {opacity: 0.55},
   identity: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg},
   poster: {borderRadius: radii.md + 1, borderWidth: 1, borderColor: colors.glassSelected},
-  text: {flex: 1, gap: 6, paddingBottom: spacing.xs},
+  text: {flex: 1, gap: spacing.xs},
 });
