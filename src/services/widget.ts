@@ -1,1 +1,4 @@
-export type Widget = object;
+/** The daily pick's home-screen widget. It fetches and caches the pick by itself. */
+export interface Widget {
+  update(settings: {familyMode: boolean}): Promise<void>;
+}

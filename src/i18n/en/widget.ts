@@ -1,1 +1,4 @@
-export const widget = {} as const;
+export const widget = {
+  heading: 'Tonight’s pick',
+  empty: 'Open Foyer to get a pick',
+} as const;
