@@ -3,8 +3,8 @@ import {daySchema} from '../dates';
 
 export const MAX_IMPORT_MEGABYTES = 25;
 
-export const RATING_SCALES = ['5', '10'] as const;
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+const RATING_SCALES = ['5', '10'] as const;
+const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export const LIST_TYPES = ['watchlist', 'watched', 'favorites'] as const;
 
 /** How to read a file. An absent option is inferred, or asked for when the file is ambiguous. */
@@ -20,8 +20,16 @@ export type RatingScale = (typeof RATING_SCALES)[number];
 export type DateOrder = (typeof DATE_ORDERS)[number];
 export type ListType = (typeof LIST_TYPES)[number];
 
-const importFormatSchema = z.enum(['letterboxd', 'imdb', 'trakt', 'simkl', 'foyer', 'generic']);
-export type ImportFormat = z.infer<typeof importFormatSchema>;
+export const IMPORT_OPTION_NAMES = importOptionsSchema.keyof().options;
+
+export function listOptionValues(
+  name: keyof ImportOptions,
+): (RatingScale | DateOrder | ListType)[] {
+  return importOptionsSchema.shape[name].unwrap().options;
+}
+
+export const IMPORT_FORMATS = ['letterboxd', 'imdb', 'trakt', 'simkl', 'foyer', 'generic'] as const;
+export type ImportFormat = (typeof IMPORT_FORMATS)[number];
 
 const episodeNumberSchema = z.object({season: z.number(), number: z.number()});
 export type EpisodeNumber = z.infer<typeof episodeNumberSchema>;
@@ -79,12 +87,12 @@ export const pendingImportSchema = z.object({
 export type PendingImport = z.infer<typeof pendingImportSchema>;
 
 export const importReportSchema = pendingImportSchema.extend({
-  format: importFormatSchema,
+  format: z.enum(IMPORT_FORMATS),
   options: importOptionsSchema.describe('The options that apply to this file, as they were used.'),
   rowCount: z.number(),
   added: importCountsSchema,
   skippedRowCount: z.number().describe('Matched rows that add nothing to the library.'),
-  examples: z.array(importRowSchema).describe('The first matched rows.'),
+  example: importRowSchema.optional().describe('A matched row that shows the effect of `options`.'),
   ignoredFiles: z.array(z.string()).describe('Lists in a ZIP, which are not imported.'),
   ignoredColumns: z.array(z.string()).describe('Unknown headers in a file of the generic format.'),
 });

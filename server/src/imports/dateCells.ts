@@ -1,6 +1,6 @@
 import {TZDate} from '@date-fns/tz';
 import {type Day, daySchema, toLocalDay} from '@foyer/core/dates';
-import {DATE_ORDERS, type DateOrder} from '@foyer/core/imports/report';
+import type {DateOrder} from '@foyer/core/imports/report';
 import {addDays} from 'date-fns/addDays';
 import {isValid} from 'date-fns/isValid';
 import {parse} from 'date-fns/parse';
@@ -105,7 +105,7 @@ export function resolveDateOrder(
   if (!chosenOrder && impliedOrders.size !== 1) {
     throw createQuestionError(
       'dateOrder',
-      DATE_ORDERS,
+
       `In dates such as ${ambiguousCell}, does the day or the month come first?`,
     );
   }

@@ -1,4 +1,4 @@
-import type {ImportOptions} from '@foyer/core/imports/report';
+import {type ImportOptions, listOptionValues} from '@foyer/core/imports/report';
 import {ApiError} from '../http/errors';
 
 /** A cell that cannot be read. Its row is reported with `message`, and the other rows import. */
@@ -27,8 +27,11 @@ export function createTooLargeError(limit: string): ApiError {
 
 export function createQuestionError(
   question: keyof ImportOptions,
-  answers: readonly string[],
+
   message: string,
 ): ApiError {
-  return new ApiError(422, 'ambiguous_file', message, {question, answers});
+  return new ApiError(422, 'ambiguous_file', message, {
+    question,
+    answers: listOptionValues(question),
+  });
 }

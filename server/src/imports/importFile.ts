@@ -9,8 +9,6 @@ import {matchRows} from './matching';
 import {queuePendingRows} from './pendingRows';
 import {readImportFile} from './readFile';
 
-const EXAMPLE_COUNT = 3;
-
 /** Imports `upload` in one transaction. With `preview`, returns the same report and writes nothing. */
 export async function importFile(
   context: ServerContext,
@@ -42,7 +40,7 @@ export async function importFile(
     added,
     skippedRowCount,
     pendingRowCount: pendingRows.length,
-    examples: matched.slice(0, EXAMPLE_COUNT),
+    example: matched.find(row => row.rating) ?? matched.find(row => row.watchedOn),
     unmatched: [...invalidRows, ...unmatched.filter(row => !canFetchTitle(row))],
   };
 }

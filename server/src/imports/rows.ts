@@ -86,7 +86,6 @@ function resolveListType(table: CsvTable, chosenType: ListType | undefined): Lis
   if (!chosenType && namedTypes.length !== 1) {
     throw createQuestionError(
       'listType',
-      LIST_TYPES,
       'Is this file your watchlist, titles you’ve watched, or your favorites?',
     );
   }

@@ -1,0 +1,69 @@
+import {
+  IMPORT_OPTION_NAMES,
+  type ImportOptions,
+  type ImportReport,
+  listOptionValues,
+} from '@foyer/core/imports/report';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Field} from '../../components/forms/Field';
+import {Section} from '../../components/Section';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {Text} from '../../components/Text';
+import {formatDate, joinDetails} from '../../i18n/format';
+import {formatRowName} from './formatRowName';
+
+interface ReadingSectionProps {
+  fileName: string;
+  report: ImportReport;
+  chosenOptions: ImportOptions;
+  onChoose(options: ImportOptions): void;
+}
+
+/** Shows how the file was read, and lets the user change each option that applies to it. */
+export function ReadingSection({
+  fileName,
+  report,
+  chosenOptions,
+  onChoose,
+}: ReadingSectionProps): ReactElement {
+  const {t} = useTranslation();
+  const {format, rowCount, example} = report;
+  return (
+    <Section
+      title={fileName}
+      subtitle={joinDetails([
+        t(`imports.formats.${format}.name`),
+        t('imports.rowCount', {count: rowCount}),
+      ])}>
+      {IMPORT_OPTION_NAMES.map(name => {
+        const value = chosenOptions[name] ?? report.options[name];
+        return (
+          value && (
+            <Field key={name} label={t(`imports.options.${name}`)}>
+              <SegmentedControl
+                options={listOptionValues(name).map(answer => ({
+                  value: answer,
+                  label: t(`imports.answers.${answer}`),
+                }))}
+                value={value}
+                onChange={answer => onChoose({[name]: answer})}
+              />
+            </Field>
+          )
+        );
+      })}
+      {example && (
+        <Text variant="detail" color="textSecondary">
+          {t('imports.example', {
+            reading: joinDetails([
+              formatRowName(example),
+              example.rating && t('imports.stars', {count: example.rating}),
+              example.watchedOn && formatDate(example.watchedOn),
+            ]),
+          })}
+        </Text>
+      )}
+    </Section>
+  );
+}
