@@ -1,6 +1,144 @@
-import type {ReactElement} from 'react';
+import {inviteCodeSchema, listNameSchema, type ListSummary} from '@foyer/core/lists/list';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {SingleFieldForm} from '../../components/forms/SingleFieldForm';
+import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
+import {ScreenList} from '../../components/ScreenList';
+import {Sheet} from '../../components/Sheet';
+import {MessageState} from '../../components/states/MessageState';
+import {QueryView} from '../../components/states/QueryView';
+import {SignInPrompt} from '../../components/states/SignInPrompt';
+import {ListSkeleton} from '../../components/states/Skeleton';
+import {Poster} from '../../components/titles/Poster';
+import {ROW_POSTER_WIDTH} from '../../components/titles/TitleRow';
+import {useCreateListMutation, useListsQuery} from '../../hooks/lists';
+import {joinDetails} from '../../i18n/format';
+import {useStackNavigation} from '../../navigation/useStackNavigation';
+import {runAsMember} from '../../services/memberActions';
+import {useSession} from '../../store/session';
+import {sizes, spacing} from '../../styles/theme';
+
+function SummaryRow({list}: {list: ListSummary}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const cover = list.latestTitle ?? {id: list.id, name: list.name, year: null, posterUrl: null};
+  return (
+    <ListRow
+      label={list.name}
+      detail={joinDetails([
+        t('lists.itemCount', {count: list.itemCount}),
+        t('lists.memberCount', {count: list.memberCount}),
+      ])}
+      leading={<Poster title={cover} width={ROW_POSTER_WIDTH} />}
+      onPress={() => navigation.push('List', {id: list.id})}
+    />
+  );
+}
+
+function ListSummaries(): ReactElement {
+  const {t} = useTranslation();
+  const query = useListsQuery();
+  return (
+    <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
+      {lists => (
+        <ScreenList
+          data={lists}
+          keyExtractor={list => list.id}
+          renderItem={({item}) => <SummaryRow list={item} />}
+          horizontalPadding={sizes.gutter}
+          onRefresh={query.refetch}
+          ListEmptyComponent={
+            <MessageState
+              icon="playlist-play"
+              title={t('lists.emptyTitle')}
+              message={t('lists.emptyMessage')}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
 
 export function ListsScreen(): ReactElement {
-  return <Screen title="Lists" />;
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const isSignedIn = useSession(state => state.token !== null);
+  const createList = useCreateListMutation();
+  const [openSheet, setOpenSheet] = useState<'create' | 'join'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  const submitName = async (name: string): Promise<void> => {
+    const {id} = await createList.mutateAsync(name);
+    closeSheet();
+    navigation.push('List', {id});
+  };
+  const submitCode = (inviteCode: string): void => {
+    closeSheet();
+    navigation.push('ListInvite', {inviteCode});
+  };
+
+  if (!isSignedIn) {
+    return (
+      <Screen title={t('lists.title')}>
+        <SignInPrompt title={t('lists.signInTitle')} message={t('lists.signInMessage')} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen isNarrow title={t('lists.title')} offlineMessage={t('lists.offline')}>
+      <View style={styles.buttons}>
+        <Button
+          variant="primary"
+          icon="plus"
+          label={t('lists.newList')}
+          onPress={() => runAsMember(() => setOpenSheet('create'))}
+          style={styles.button}
+        />
+        <Button
+          label={t('lists.invite.enterCode')}
+          onPress={() => setOpenSheet('join')}
+          style={styles.button}
+        />
+      </View>
+      <ListSummaries />
+      <Sheet title={t('lists.newList')} isVisible={openSheet === 'create'} onDismiss={closeSheet}>
+        <SingleFieldForm
+          autoFocus
+          label={t('lists.name')}
+          schema={listNameSchema}
+          submitLabel={t('lists.create')}
+          onSubmit={submitName}
+        />
+      </Sheet>
+      <Sheet
+        title={t('lists.invite.enterCode')}
+        isVisible={openSheet === 'join'}
+        onDismiss={closeSheet}>
+        <SingleFieldForm
+          autoFocus
+          autoCapitalize="characters"
+          autoCorrect={false}
+          label={t('lists.invite.code')}
+          schema={inviteCodeSchema}
+          submitLabel={t('lists.invite.continue')}
+          onSubmit={submitCode}
+        />
+      </Sheet>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: sizes.gutter,
+    paddingBottom: spacing.md,
+  },
+  button: {flexGrow: 1},
+});

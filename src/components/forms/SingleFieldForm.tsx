@@ -1,0 +1,51 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactElement} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {z} from 'zod';
+import {getErrorMessage} from '../../services/api';
+import {Button} from '../Button';
+import {type InputProps, TextField} from './TextField';
+
+interface SingleFieldFormProps extends InputProps {
+  schema: z.ZodString;
+  submitLabel: string;
+  /** A rejection is shown under the field, which keeps its text. */
+  onSubmit(value: string): Promise<unknown> | void;
+}
+
+export function SingleFieldForm({
+  schema,
+  submitLabel,
+  defaultValue = '',
+  onSubmit,
+  ...inputProps
+}: SingleFieldFormProps): ReactElement {
+  const {control, handleSubmit, reset, setError, formState} = useForm({
+    resolver: zodResolver(z.object({value: schema})),
+    defaultValues: {value: defaultValue},
+  });
+  const {field, fieldState} = useController({control, name: 'value'});
+
+  const submitForm = handleSubmit(async ({value}) => {
+    try {
+      await onSubmit(value);
+      reset();
+    } catch (error) {
+      setError('value', {message: getErrorMessage(error)});
+    }
+  });
+
+  return (
+    <>
+      <TextField
+        {...inputProps}
+        value={field.value}
+        error={fieldState.error?.message}
+        enterKeyHint="done"
+        onChangeText={field.onChange}
+        onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
+      />
+      <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submitForm} />
+    </>
+  );
+}

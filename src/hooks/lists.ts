@@ -1,0 +1,89 @@
+import type {ListInvite, ListSummary, SharedList} from '@foyer/core/lists/list';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type {AxiosResponse} from 'axios';
+import {api, fetchJson} from '../services/api';
+import {persistQuery, queryClient} from '../services/queryClient';
+
+const LISTS_KEY = 'lists';
+
+type ListMutation<Variables, Reply = void> = UseMutationResult<Reply, Error, Variables>;
+
+// Other members edit lists at any time, so a cached list is always stale.
+
+/** With `titleId`, each summary says whether its list holds that title. */
+export function useListsQuery(titleId?: string): UseQueryResult<ListSummary[]> {
+  return useQuery({
+    queryKey: [LISTS_KEY, 'summaries', titleId],
+    queryFn: async () => (await fetchJson<{lists: ListSummary[]}>('/lists', {titleId})).lists,
+    persister: titleId ? undefined : persistQuery,
+    staleTime: 0,
+  });
+}
+
+export function useListQuery(listId: string): UseQueryResult<SharedList> {
+  return useQuery({
+    queryKey: [LISTS_KEY, listId],
+    queryFn: () => fetchJson<SharedList>(`/lists/${encodeURIComponent(listId)}`),
+    persister: persistQuery,
+    staleTime: 0,
+  });
+}
+
+function getInvitePath(inviteCode: string): string {
+  return `/list-invites/${encodeURIComponent(inviteCode)}`;
+}
+
+export function useListInviteQuery(inviteCode: string): UseQueryResult<ListInvite> {
+  return useQuery({
+    queryKey: ['listInvite', inviteCode],
+    queryFn: () => fetchJson<ListInvite>(getInvitePath(inviteCode)),
+    gcTime: 0,
+  });
+}
+
+/** Stays pending until the visible lists are refetched. The caller shows any error. */
+function useListMutation<Variables, Reply = void>(
+  sendRequest: (variables: Variables) => Promise<AxiosResponse<Reply>>,
+): ListMutation<Variables, Reply> {
+  return useMutation({
+    mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
+    onSuccess: () => queryClient.invalidateQueries({queryKey: [LISTS_KEY]}),
+    onError: () => {},
+  });
+}
+
+export function useCreateListMutation(): ListMutation<string, SharedList> {
+  return useListMutation(name => api.post('/lists', {name}));
+}
+
+export function useRenameListMutation(listId: string): ListMutation<string> {
+  return useListMutation(name => api.patch(`/lists/${listId}`, {name}));
+}
+
+export function useDeleteListMutation(listId: string): ListMutation<void> {
+  return useListMutation(() => api.delete(`/lists/${listId}`));
+}
+
+export function useAcceptInviteMutation(): ListMutation<string, SharedList> {
+  return useListMutation(inviteCode => api.post(`${getInvitePath(inviteCode)}/accept`, {}));
+}
+
+export function useRemoveMemberMutation(listId: string): ListMutation<string> {
+  return useListMutation(userId => api.delete(`/lists/${listId}/members/${userId}`));
+}
+
+export function useListItemMutation(): ListMutation<{
+  listId: string;
+  titleId: string;
+  isOnList: boolean;
+}> {
+  return useListMutation(({listId, titleId, isOnList}) => {
+    const path = `/lists/${listId}/items/${titleId}`;
+    return isOnList ? api.put(path, {}) : api.delete(path);
+  });
+}

@@ -1,0 +1,109 @@
+import {listNameSchema, type SharedList} from '@foyer/core/lists/list';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {SingleFieldForm} from '../../components/forms/SingleFieldForm';
+import {ListQueryView} from '../../components/lists/ListQueryView';
+import {Screen} from '../../components/Screen';
+import {ScreenScroll} from '../../components/ScreenScroll';
+import {Section} from '../../components/Section';
+import {Sheet} from '../../components/Sheet';
+import {
+  useDeleteListMutation,
+  useListQuery,
+  useRemoveMemberMutation,
+  useRenameListMutation,
+} from '../../hooks/lists';
+import type {ScreenProps} from '../../navigation/routes';
+import {useStackNavigation} from '../../navigation/useStackNavigation';
+import {runAsMember} from '../../services/memberActions';
+import {showError} from '../../services/notices';
+import {useSession} from '../../store/session';
+import {MembersSection} from './MembersSection';
+
+function RenameButton({list}: {list: SharedList}): ReactElement {
+  const {t} = useTranslation();
+  const renameList = useRenameListMutation(list.id);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+  return (
+    <>
+      <Button
+        label={t('lists.settings.rename')}
+        onPress={() => runAsMember(() => setIsOpen(true))}
+      />
+      <Sheet title={t('lists.settings.rename')} isVisible={isOpen} onDismiss={closeSheet}>
+        <SingleFieldForm
+          autoFocus
+          label={t('lists.name')}
+          defaultValue={list.name}
+          schema={listNameSchema}
+          submitLabel={t('common.save')}
+          onSubmit={name => renameList.mutateAsync(name).then(closeSheet)}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+/** Deletes the list for its owner, and leaves it for an editor. */
+function DeleteOrLeaveButton({list, userId}: {list: SharedList; userId: string}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const deleteList = useDeleteListMutation(list.id);
+  const removeMember = useRemoveMemberMutation(list.id);
+  const [isOpen, setIsOpen] = useState(false);
+  const action = list.role === 'owner' ? 'delete' : 'leave';
+  const label = t(`lists.settings.${action}`);
+
+  const confirmAction = (): void => {
+    setIsOpen(false);
+    const request =
+      action === 'delete' ? deleteList.mutateAsync() : removeMember.mutateAsync(userId);
+    request.then(() => navigation.popTo('Lists'), showError);
+  };
+
+  return (
+    <>
+      <Button
+        variant="danger"
+        label={label}
+        isLoading={deleteList.isPending || removeMember.isPending}
+        onPress={() => runAsMember(() => setIsOpen(true))}
+      />
+      <ConfirmSheet
+        title={label}
+        message={t(`lists.settings.${action}Message`, {name: list.name})}
+        confirmLabel={label}
+        isVisible={isOpen}
+        onConfirm={confirmAction}
+        onDismiss={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+export function ListSettingsScreen({route}: ScreenProps<'ListSettings'>): ReactElement {
+  const {t} = useTranslation();
+  const userId = useSession(state => state.account?.id);
+  const query = useListQuery(route.params.id);
+  return (
+    <Screen
+      isNarrow
+      title={query.data?.name ?? t('lists.fallbackName')}
+      offlineMessage={t('lists.offline')}>
+      <ListQueryView query={query}>
+        {list => (
+          <ScreenScroll onRefresh={query.refetch}>
+            <MembersSection list={list} />
+            <Section>
+              {list.role === 'owner' && <RenameButton list={list} />}
+              {userId !== undefined && <DeleteOrLeaveButton list={list} userId={userId} />}
+            </Section>
+          </ScreenScroll>
+        )}
+      </ListQueryView>
+    </Screen>
+  );
+}
