@@ -1,0 +1,11 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:description="@string/daily_pick_widget_description"
+    android:initialLayout="@layout/daily_pick_widget_preview"
+    android:minHeight="110dp"
+    android:minWidth="180dp"
+    android:previewLayout="@layout/daily_pick_widget_preview"
+    android:resizeMode="horizontal|vertical"
+    android:targetCellHeight="2"
+    android:targetCellWidth="4"
+    android:updatePeriodMillis="3600000"
+    android:widgetCategory="home_screen" />
