@@ -28,3 +28,11 @@ export function storeTestTitles(server: Pick<TestServer, 'context'>, titles: Tes
     titles.map(title => ({titleId: title.id, readings: {wikidata: toReading(title)}})),
   );
 }
+
+let lastTitleNumber = 7_000_000;
+
+/** Returns a title id that this test file has not used yet. */
+export function createTitleId() {
+  lastTitleNumber += 1;
+  return `tt${lastTitleNumber}`;
+}
