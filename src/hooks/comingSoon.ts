@@ -1,4 +1,10 @@
-import type {Release, ReleaseList, ReleasePage} from '@foyer/core/discovery/comingSoon';
+import {isUpcoming} from '@foyer/core/catalogue/titleCard';
+import {
+  MAX_GUEST_TITLE_COUNT,
+  type Release,
+  type ReleaseList,
+  type ReleasePage,
+} from '@foyer/core/discovery/comingSoon';
 import {
   type InfiniteData,
   useInfiniteQuery,
@@ -7,7 +13,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {persistInfiniteQuery, persistQuery} from '../services/queryClient';
+import {useSession} from '../store/session';
+import {useToday} from './clock';
 import {fetchForToday, usePreferenceFilters, useRefetchOnNewDay} from './discoveryParams';
+import {useLibraryTitles} from './library';
 
 export const FOR_YOU_QUERY_KEY = ['forYou'];
 
@@ -30,10 +39,23 @@ export function useComingSoonQuery(): UseInfiniteQueryResult<Release[]> {
   return query;
 }
 
+/** The ids of the unreleased titles on a guest's watchlist. The server knows a member's. */
+function useGuestTitleIds(): string[] {
+  const isGuest = useSession(state => state.token === null);
+  const libraryTitles = useLibraryTitles();
+  const today = useToday();
+  return (isGuest ? libraryTitles : [])
+    .filter(({card, trackState}) => trackState.fields.onWatchlist && isUpcoming(card, today))
+    .slice(0, MAX_GUEST_TITLE_COUNT)
+    .map(({card}) => card.id);
+}
+
 export function useForYouQuery(): UseQueryResult<Release[]> {
+  const titleIds = useGuestTitleIds();
   const query = useQuery({
-    queryKey: FOR_YOU_QUERY_KEY,
-    queryFn: async () => (await fetchForToday<ReleaseList>('/coming-soon/for-you', {})).releases,
+    queryKey: [...FOR_YOU_QUERY_KEY, titleIds],
+    queryFn: async () =>
+      (await fetchForToday<ReleaseList>('/coming-soon/for-you', {titleIds})).releases,
     persister: persistQuery,
     meta: {dependsOnLibrary: true},
   });

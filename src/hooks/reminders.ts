@@ -18,7 +18,7 @@ export function useRemindersQuery(): UseQueryResult<Reminder[]> {
 }
 
 export async function saveReminder(titleId: string, isSet: boolean): Promise<void> {
-  await api.request({method: isSet ? 'PUT' : 'DELETE', url: `/reminders/${titleId}`});
+  await (isSet ? api.post('/reminders', {titleId}) : api.delete(`/reminders/${titleId}`));
   void queryClient.invalidateQueries({queryKey: FOR_YOU_QUERY_KEY});
   await queryClient.invalidateQueries({queryKey: REMINDERS_QUERY_KEY});
 }

@@ -4,6 +4,7 @@ import type {DeviceSchedule, Reminder} from '@foyer/core/reminders/reminder';
 import {TZDate} from '@date-fns/tz';
 import {sql} from 'kysely';
 import type {User} from '../accounts/tables';
+import {createUnknownTitleError} from '../catalogue/titleLookup';
 import {findTitleCards, resolveTitleIds} from '../catalogue/titleQueries';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
@@ -37,7 +38,7 @@ export async function setReminder(
 ): Promise<void> {
   const [title] = await findTitleCards(db, [await resolveTitleId(db, titleId)]);
   if (!title) {
-    throw new ApiError(404, 'not_found', 'That title is not in the library.');
+    throw createUnknownTitleError(titleId);
   }
   if (!isUpcoming(title, toLocalDay(new TZDate(clock.now(), user.timeZone)))) {
     throw new ApiError(409, 'already_released', `${title.name} is already out.`);

@@ -1,4 +1,4 @@
-import {titleParamsSchema} from '@foyer/core/catalogue/ids';
+import {titleIdSchema, titleParamsSchema} from '@foyer/core/catalogue/ids';
 import {deviceScheduleSchema, reminderListSchema} from '@foyer/core/reminders/reminder';
 import {z} from 'zod';
 import type {ServerContext} from '../context';
@@ -19,18 +19,18 @@ export function registerReminderRoutes(api: Api, context: ServerContext): void {
     async request => ({reminders: await listPendingReminders(db, requireUser(request).id)}),
   );
 
-  api.put(
-    '/reminders/:id',
+  api.post(
+    '/reminders',
     {
       config: {access: 'member'},
       schema: {
         summary: 'Set a reminder for an unreleased title',
-        params: titleParamsSchema,
+        body: z.object({titleId: titleIdSchema}),
         response: {204: z.undefined()},
       },
     },
     async (request, reply) => {
-      await setReminder(context, requireUser(request), request.params.id);
+      await setReminder(context, requireUser(request), request.body.titleId);
       return reply.code(204).send();
     },
   );

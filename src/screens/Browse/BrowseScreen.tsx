@@ -1,6 +1,76 @@
-import type {ReactElement} from 'react';
+import {type TitleKind, titleKindSchema} from '@foyer/core/catalogue/titleCard';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {PreferencesNote} from '../../components/discovery/PreferencesNote';
 import {Screen} from '../../components/Screen';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {MessageState} from '../../components/states/MessageState';
+import {QueryView} from '../../components/states/QueryView';
+import {PosterGrid, PosterGridSkeleton} from '../../components/titles/PosterGrid';
+import {useBrowseQuery} from '../../hooks/browse';
+import {useToday} from '../../hooks/clock';
+import {sizes, spacing} from '../../styles/theme';
+import {DecadeChips, YearStepper} from './YearControls';
 
 export function BrowseScreen(): ReactElement {
-  return <Screen title="Browse" />;
+  const {t} = useTranslation();
+  const [kind, setKind] = useState<TitleKind>('movie');
+  const [chosenYear, setChosenYear] = useState<number>();
+  const query = useBrowseQuery({kind, year: chosenYear});
+  const currentYear = Number.parseInt(useToday(), 10);
+  const year = chosenYear ?? query.data?.year ?? currentYear;
+  const yearProps = {year, currentYear, onChange: setChosenYear};
+
+  return (
+    <Screen title={t('discovery.browse.title')}>
+      <View style={styles.controls}>
+        <YearStepper {...yearProps} />
+        <View style={styles.kindToggle}>
+          <SegmentedControl<TitleKind>
+            options={titleKindSchema.options.map(value => ({
+              value,
+              label: t(`common.kindPlural.${value}`),
+            }))}
+            value={kind}
+            onChange={setKind}
+          />
+        </View>
+      </View>
+      <DecadeChips {...yearProps} />
+      <PreferencesNote />
+      <View style={styles.wall}>
+        <QueryView query={query} skeleton={<PosterGridSkeleton />}>
+          {({titles}) => (
+            <PosterGrid
+              key={`${kind}:${year}`}
+              titles={titles}
+              paging={query}
+              onRefresh={() => query.refetch({throwOnError: true})}
+              ListEmptyComponent={
+                <MessageState
+                  icon="calendar-search"
+                  title={t(`discovery.browse.emptyTitle.${kind}`, {year})}
+                  message={t('discovery.browse.emptyMessage')}
+                />
+              }
+            />
+          )}
+        </QueryView>
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    maxWidth: sizes.readableWidth,
+    paddingHorizontal: sizes.gutter,
+    paddingBottom: spacing.xs,
+  },
+  kindToggle: {flexGrow: 1, minWidth: 140},
+  wall: {flex: 1, marginTop: spacing.xs},
+});

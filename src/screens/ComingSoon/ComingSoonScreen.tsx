@@ -1,6 +1,75 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {PreferencesNote} from '../../components/discovery/PreferencesNote';
 import {Screen} from '../../components/Screen';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {MessageState} from '../../components/states/MessageState';
+import {useComingSoonQuery, useForYouQuery} from '../../hooks/comingSoon';
+import {sizes, spacing} from '../../styles/theme';
+import {ReleaseList} from './ReleaseList';
+
+const SEGMENTS = ['all', 'forYou'] as const;
+type Segment = (typeof SEGMENTS)[number];
+
+function AllReleases(): ReactElement {
+  const {t} = useTranslation();
+  const query = useComingSoonQuery();
+  return (
+    <>
+      <PreferencesNote />
+      <ReleaseList
+        query={query}
+        paging={query}
+        emptyState={
+          <MessageState
+            icon="calendar-blank-outline"
+            title={t('discovery.comingSoon.emptyTitle')}
+            message={t('discovery.comingSoon.emptyMessage')}
+          />
+        }
+      />
+    </>
+  );
+}
+
+function PersonalReleases(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <ReleaseList
+      query={useForYouQuery()}
+      emptyState={
+        <MessageState
+          icon="calendar-heart"
+          title={t('discovery.comingSoon.forYouEmptyTitle')}
+          message={t('discovery.comingSoon.forYouEmptyMessage')}
+        />
+      }
+    />
+  );
+}
 
 export function ComingSoonScreen(): ReactElement {
-  return <Screen title="ComingSoon" />;
+  const {t} = useTranslation();
+  const [segment, setSegment] = useState<Segment>('all');
+  return (
+    <Screen
+      isNarrow
+      title={t(
+        segment === 'all' ? 'common.tabs.ComingSoonTab' : 'discovery.comingSoon.forYouTitle',
+      )}>
+      <View style={styles.segments}>
+        <SegmentedControl<Segment>
+          options={SEGMENTS.map(value => ({value, label: t(`discovery.comingSoon.${value}`)}))}
+          value={segment}
+          onChange={setSegment}
+        />
+      </View>
+      {segment === 'all' ? <AllReleases /> : <PersonalReleases />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  segments: {paddingHorizontal: sizes.gutter, paddingBottom: spacing.xs},
+});

@@ -1,6 +1,40 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
+import {QueryView} from '../../components/states/QueryView';
+import {ListSkeleton} from '../../components/states/Skeleton';
+import {useTitleQuery} from '../../hooks/titles';
+import type {ScreenProps} from '../../navigation/routes';
+import {Comparison} from './Comparison';
+import {TitlePicker} from './TitlePicker';
 
-export function CompareScreen(): ReactElement {
-  return <Screen title="Compare" />;
+export function CompareScreen({route, navigation}: ScreenProps<'Compare'>): ReactElement {
+  const {t} = useTranslation();
+  const {id, otherId} = route.params;
+  const setOtherId = (value?: string): void => navigation.setParams({otherId: value});
+  return (
+    <Screen
+      isNarrow
+      title={t('title.compare')}
+      actions={
+        otherId ? (
+          <IconButton
+            icon="swap-horizontal"
+            label={t('discovery.compare.change')}
+            onPress={() => setOtherId(undefined)}
+          />
+        ) : null
+      }>
+      <QueryView query={useTitleQuery(id)} skeleton={<ListSkeleton />}>
+        {title =>
+          otherId ? (
+            <Comparison first={title} secondId={otherId} />
+          ) : (
+            <TitlePicker first={title} onPick={setOtherId} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }
