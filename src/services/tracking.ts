@@ -17,6 +17,7 @@ import {t} from 'i18next';
 import {v4 as createUuid} from 'uuid';
 import {syncLibrary} from '../hooks/librarySync';
 import {deviceLibrary} from '../store/library';
+import {useViewingEditor} from '../store/viewingEditor';
 import {runAsMember} from './memberActions';
 import {showNotice} from './notices';
 
@@ -57,12 +58,24 @@ export function logViewing(title: TitleCard): void {
   });
 }
 
+export function openViewingEditor(card: TitleCard, entryId: string): void {
+  runAsMember(() => {
+    // The lookup finds nothing if a different account signed in meanwhile.
+    const entry = getLibraryTitle(card).viewings.find(viewing => viewing.entryId === entryId);
+    if (entry) {
+      const openCount = useViewingEditor.getState().openCount + 1;
+      useViewingEditor.setState({item: {card, entry}, isVisible: true, openCount});
+    }
+  });
+}
+
+/** Queues the edit even if the session or the plan ended while the editor was open. */
 export function updateViewing({card, entry}: DiaryItem, viewing: Viewing): void {
-  runAsMember(() => queueEdits(card, createEntryEdits(entry, viewing)));
+  queueEdits(card, createEntryEdits(entry, viewing));
 }
 
 export function deleteViewing({card, entry}: DiaryItem): void {
-  runAsMember(() => queueEdits(card, [createDeletionEdit(entry)]));
+  queueEdits(card, [createDeletionEdit(entry)]);
 }
 
 export function setEpisodesWatched(

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLibraryTitle} from '../../hooks/library';
 import {joinDetails} from '../../i18n/format';
+import {openViewingEditor} from '../../services/tracking';
 import {colors, spacing} from '../../styles/theme';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
@@ -13,7 +14,6 @@ import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {describeViewing, formatViewingDate} from './formatViewing';
 import {Stars} from './Stars';
-import {useViewingEditor} from './useViewingEditor';
 
 const COLLAPSED_COUNT = 3;
 
@@ -51,7 +51,6 @@ function ViewingRow({viewing, hasDivider, onPress}: ViewingRowProps): ReactEleme
 export function PastViewings({title}: {title: TitleCard}): ReactElement | null {
   const {t} = useTranslation();
   const {viewings} = useLibraryTitle(title);
-  const {editor, openEditor} = useViewingEditor();
   const [isExpanded, setIsExpanded] = useState(false);
   if (viewings.length === 0) {
     return null;
@@ -68,11 +67,10 @@ export function PastViewings({title}: {title: TitleCard}): ReactElement | null {
             key={entry.entryId}
             viewing={entry.fields}
             hasDivider={index > 0}
-            onPress={() => openEditor({card: title, entry})}
+            onPress={() => openViewingEditor(title, entry.entryId)}
           />
         ))}
       </Card>
-      {editor}
     </Section>
   );
 }

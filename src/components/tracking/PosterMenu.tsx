@@ -11,6 +11,7 @@ import {Text} from '../Text';
 import {Poster} from '../titles/Poster';
 import {TitleRating} from './TitleRating';
 import {FlagTile, WatchedTile} from './TrackingTiles';
+import {ViewingEditor} from './ViewingEditor';
 
 const POSTER_WIDTH = 72;
 
@@ -44,7 +45,7 @@ function QuickActions({title}: {title: TitleCard}): ReactElement {
 }
 
 /** The sheet that a long press on any poster opens. */
-export function PosterMenu(): ReactElement | null {
+function QuickActionSheet(): ReactElement | null {
   const openTitle = usePosterMenu(state => state.title);
   // The last title stays rendered while the sheet animates out.
   const [title, setTitle] = useState(openTitle);
@@ -58,6 +59,16 @@ export function PosterMenu(): ReactElement | null {
     <Sheet title={title.name} isVisible={openTitle !== null} onDismiss={closeMenu}>
       <QuickActions title={title} />
     </Sheet>
+  );
+}
+
+/** Hosts the tracking sheets that any screen can open. */
+export function PosterMenu(): ReactElement {
+  return (
+    <>
+      <QuickActionSheet />
+      <ViewingEditor />
+    </>
   );
 }
 

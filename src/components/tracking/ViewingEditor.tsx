@@ -7,20 +7,16 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {deleteViewing, updateViewing} from '../../services/tracking';
+import {useViewingEditor} from '../../store/viewingEditor';
 import {spacing} from '../../styles/theme';
 import {Button} from '../Button';
 import {Sheet} from '../Sheet';
 import {Text} from '../Text';
 import {ViewingFields} from './ViewingFields';
 
-interface ViewingEditorProps {
-  item: DiaryItem;
-  isVisible: boolean;
-  onClose(): void;
-}
+const closeEditor = (): void => useViewingEditor.setState({isVisible: false});
 
-/** Edits or deletes a diary entry. It asks for confirmation inline, since sheets do not stack. */
-export function ViewingEditor({item, isVisible, onClose}: ViewingEditorProps): ReactElement {
+function ViewingSheet({item, isVisible}: {item: DiaryItem; isVisible: boolean}): ReactElement {
   const {t} = useTranslation();
   const [confirmation, setConfirmation] = useState<'delete' | 'discard'>();
   const {watchedOn, rating, note} = item.entry.fields;
@@ -41,12 +37,12 @@ export function ViewingEditor({item, isVisible, onClose}: ViewingEditorProps): R
       setError('watchedOn', {message: t('library.editor.futureDate')});
       return;
     }
-    onClose();
+    closeEditor();
     updateViewing(item, {...viewing, note: viewing.note || null});
   };
 
   const handleConfirm = (): void => {
-    onClose();
+    closeEditor();
     if (confirmation === 'delete') {
       deleteViewing(item);
     }
@@ -92,11 +88,17 @@ export function ViewingEditor({item, isVisible, onClose}: ViewingEditorProps): R
     <Sheet
       title={item.card.name}
       isVisible={isVisible}
-      onDismiss={isDirty ? () => setConfirmation('discard') : onClose}
+      onDismiss={isDirty ? () => setConfirmation('discard') : closeEditor}
       footer={footer}>
       <ViewingFields control={control} initialDay={watchedOn} />
     </Sheet>
   );
+}
+
+/** Edits or deletes a diary entry. It asks for confirmation inline, since sheets do not stack. */
+export function ViewingEditor(): ReactElement | null {
+  const {item, isVisible, openCount} = useViewingEditor();
+  return item && <ViewingSheet key={openCount} item={item} isVisible={isVisible} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import type {Day} from '@foyer/core/dates';
-import {isWatchedIn, listDiaryPeriods, toMonth} from '@foyer/core/library/diary';
+import {type DiaryItem, isWatchedIn, listDiaryPeriods, toMonth} from '@foyer/core/library/diary';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -11,14 +11,13 @@ import {syncLibrary} from '../../hooks/librarySync';
 import {formatDate} from '../../i18n/format';
 import {usePaneWidth} from '../../navigation/layout';
 import {sizes, spacing} from '../../styles/theme';
-import type {DiaryViewProps} from './DiaryList';
 import {DiaryRow} from './DiaryRow';
 import {MonthGrid} from './MonthGrid';
 
 const MAX_CALENDAR_WIDTH = 460;
 
 /** One month and its viewings. The arrows skip months that have none. */
-export function DiaryCalendar({items, onEdit}: DiaryViewProps): ReactElement {
+export function DiaryCalendar({items}: {items: DiaryItem[]}): ReactElement {
   const {t} = useTranslation();
   const currentMonth = toMonth(useToday());
   const width = Math.min(MAX_CALENDAR_WIDTH, usePaneWidth() - 2 * sizes.gutter);
@@ -77,7 +76,7 @@ export function DiaryCalendar({items, onEdit}: DiaryViewProps): ReactElement {
     <ScreenList
       data={monthItems.filter(({entry}) => isWatchedIn(entry, day ?? month))}
       keyExtractor={({entry}) => entry.entryId}
-      renderItem={({item}) => <DiaryRow {...item} onEdit={onEdit} />}
+      renderItem={({item}) => <DiaryRow {...item} />}
       ListHeaderComponent={calendar}
       onRefresh={syncLibrary}
     />

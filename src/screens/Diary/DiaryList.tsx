@@ -15,11 +15,6 @@ interface MonthSummary {
   viewingCount: number;
 }
 
-export interface DiaryViewProps {
-  items: DiaryItem[];
-  onEdit(item: DiaryItem): void;
-}
-
 function insertMonthSummaries(items: DiaryItem[]): (MonthSummary | DiaryItem)[] {
   const rows = [];
   let summary: MonthSummary | undefined;
@@ -50,7 +45,7 @@ function MonthHeader({month, viewingCount}: MonthSummary): ReactElement {
   );
 }
 
-export function DiaryList({items, onEdit}: DiaryViewProps): ReactElement {
+export function DiaryList({items}: {items: DiaryItem[]}): ReactElement {
   const rows = useMemo(() => insertMonthSummaries(items), [items]);
   return (
     <ScreenList
@@ -58,7 +53,7 @@ export function DiaryList({items, onEdit}: DiaryViewProps): ReactElement {
       getItemType={row => ('entry' in row ? 'viewing' : 'month')}
       keyExtractor={row => ('entry' in row ? row.entry.entryId : String(row.month))}
       renderItem={({item: row}) =>
-        'entry' in row ? <DiaryRow {...row} onEdit={onEdit} /> : <MonthHeader {...row} />
+        'entry' in row ? <DiaryRow {...row} /> : <MonthHeader {...row} />
       }
       onRefresh={syncLibrary}
     />

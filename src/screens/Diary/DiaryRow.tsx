@@ -7,12 +7,9 @@ import {TitleRow} from '../../components/titles/TitleRow';
 import {describeViewing, formatViewingDate} from '../../components/tracking/formatViewing';
 import {Stars} from '../../components/tracking/Stars';
 import {joinDetails} from '../../i18n/format';
+import {openViewingEditor} from '../../services/tracking';
 
-interface DiaryRowProps extends DiaryItem {
-  onEdit(item: DiaryItem): void;
-}
-
-export const DiaryRow = memo(function DiaryRow({card, entry, onEdit}: DiaryRowProps): ReactElement {
+export const DiaryRow = memo(function DiaryRow({card, entry}: DiaryItem): ReactElement {
   const {t} = useTranslation();
   const {rating, note} = entry.fields;
   return (
@@ -24,7 +21,7 @@ export const DiaryRow = memo(function DiaryRow({card, entry, onEdit}: DiaryRowPr
           icon="pencil-outline"
           color="textSecondary"
           label={joinDetails([t('library.editor.open'), card.name, describeViewing(entry.fields)])}
-          onPress={() => onEdit({card, entry})}
+          onPress={() => openViewingEditor(card, entry.entryId)}
         />
       }>
       {rating !== null && <Stars rating={rating} />}

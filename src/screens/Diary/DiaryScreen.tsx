@@ -6,7 +6,6 @@ import {Screen} from '../../components/Screen';
 import {ScreenScroll} from '../../components/ScreenScroll';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {EmptyLibraryState} from '../../components/tracking/EmptyLibraryState';
-import {useViewingEditor} from '../../components/tracking/useViewingEditor';
 import {useLibraryTitles} from '../../hooks/library';
 import {syncLibrary} from '../../hooks/librarySync';
 import {sizes, spacing} from '../../styles/theme';
@@ -20,7 +19,6 @@ export function DiaryScreen(): ReactElement {
   const titles = useLibraryTitles();
   const items = useMemo(() => listDiary(titles), [titles]);
   const [mode, setMode] = useState<(typeof MODES)[number]>('list');
-  const {editor, openEditor} = useViewingEditor();
   const DiaryView = mode === 'list' ? DiaryList : DiaryCalendar;
 
   return (
@@ -34,7 +32,7 @@ export function DiaryScreen(): ReactElement {
               onChange={value => setMode(value)}
             />
           </View>
-          <DiaryView items={items} onEdit={openEditor} />
+          <DiaryView items={items} />
         </>
       ) : (
         <ScreenScroll onRefresh={syncLibrary}>
@@ -45,7 +43,6 @@ export function DiaryScreen(): ReactElement {
           />
         </ScreenScroll>
       )}
-      {editor}
     </Screen>
   );
 }
