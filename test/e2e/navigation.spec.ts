@@ -1,5 +1,6 @@
 import {auditScreen, getButton, getVisibleText, openTab} from './support/actions';
 import {expect, test} from './support/fixtures';
+import {VIEWPORTS} from './support/viewports';
 
 test('each tab has its own address', async ({page}) => {
   await page.goto('/');
@@ -28,4 +29,36 @@ test('a tap on the current tab returns to its first screen', async ({page}) => {
   await page.goto('/title/tt0133093');
   await openTab(page, 'Home');
   await expect(page).toHaveURL('/');
+});
+
+test.describe('on a tablet', () => {
+  test.use({viewport: VIEWPORTS.tablet});
+
+  test.beforeEach(async ({page}) => {
+    await page.goto('/search');
+    await page.getByRole('searchbox').fill('matrix');
+    await getButton(page, 'The Matrix (1999)').click();
+  });
+
+  test('a title opens beside its list, in both orientations', async ({page}) => {
+    for (const viewport of [VIEWPORTS.tabletPortrait, VIEWPORTS.tablet]) {
+      await page.setViewportSize(viewport);
+      await expect(page.getByRole('searchbox')).toBeInViewport();
+      await expect(page.getByRole('heading', {name: 'The Matrix'})).toBeInViewport();
+    }
+  });
+
+  test('a second choice from the list replaces the open title', async ({page}) => {
+    await getButton(page, 'The Matrix Reloaded').click();
+    await expect(page).toHaveURL('/title/tt0234215');
+    await getButton(page, 'Back').click();
+    await expect(page).toHaveURL('/search');
+  });
+
+  test('narrowing the window keeps the title open and the list behind it', async ({page}) => {
+    await page.setViewportSize(VIEWPORTS.phone);
+    await expect(page.getByRole('searchbox')).toBeHidden();
+    await getButton(page, 'Back').click();
+    await expect(page.getByRole('searchbox')).toHaveValue('matrix');
+  });
 });
