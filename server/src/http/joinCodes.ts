@@ -1,9 +1,7 @@
 import {randomInt} from 'node:crypto';
 import type {FastifyRequest} from 'fastify';
 import type {ServerContext} from '../context';
-import {hashSecret} from '../secrets';
-import {ApiError} from './errors';
-import {consumeRateLimit, type RateLimit} from './rateLimit';
+import {assertWithinRateLimit, consumeRateLimit, type RateLimit} from './rateLimit';
 
 /** Omits 0, 1, I, L and O, which are easy to confuse. */
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -28,17 +26,6 @@ export async function limitCodeGuessing(
   request: FastifyRequest,
   isCorrect: boolean,
 ): Promise<void> {
-  if (!isCorrect) {
-    return consumeRateLimit(context, WRONG_CODE_LIMIT, request.ip);
-  }
-  const exceededLimit = await context.db
-    .selectFrom('rateLimits')
-    .select('hitCount')
-    .where('keyHash', '=', hashSecret(`${WRONG_CODE_LIMIT.name}:${request.ip}`))
-    .where('resetsAt', '>', context.clock.now())
-    .where('hitCount', '>=', WRONG_CODE_LIMIT.maxHits)
-    .executeTakeFirst();
-  if (exceededLimit) {
-    throw new ApiError(429, 'rate_limited', WRONG_CODE_LIMIT.message);
-  }
+  const checkLimit = isCorrect ? assertWithinRateLimit : consumeRateLimit;
+  await checkLimit(context, WRONG_CODE_LIMIT, request.ip);
 }

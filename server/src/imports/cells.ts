@@ -1,14 +1,13 @@
 import {unescapeFormula} from '@foyer/core/csv';
 import type {EpisodeNumber, ImportRow, RatingScale} from '@foyer/core/imports/report';
-import {MAX_NOTE_LENGTH, MAX_RATING, RATING_STEP} from '@foyer/core/library/records';
+import {MAX_RATING, RATING_STEP} from '@foyer/core/library/records';
 import {CellError} from './errors';
 import {normalizeHeader} from './formats';
 
 const MAX_QUOTED_LENGTH = 40;
-const MISSING_VALUE = /^(#?n\/?a|null|none|nan|[-–—?]+|\\N)$/i;
 const TRUE_VALUE = /^(true|yes|y|1|x|✓|✔)$/i;
 const FALSE_VALUE = /^(false|no|n|0)$/i;
-const NUMERIC_RATING = /^(\d*[.,]\d+|\d+)(?: ?\/ ?(5|10))?$/;
+const NUMERIC_RATING = /^([\d.,]+(?:e[+-]\d+)?)(?: ?\/ ?(5|10))?$/i;
 const STAR_RATING = /^(★*)(½?)☆*$/;
 
 const KINDS_BY_TYPE = new Map<string, ImportRow['kind']>([
@@ -29,15 +28,7 @@ export function createCellError(label: string, cell: string, problem: string): C
   return new CellError(`The ${label} “${cell.slice(0, MAX_QUOTED_LENGTH)}” ${problem}.`);
 }
 
-/** False for a blank cell and for placeholders such as N/A. Names and notes never use it. */
-export function hasValue(cell: string | undefined): cell is string {
-  return cell !== undefined && !MISSING_VALUE.test(cell);
-}
-
-export function parseImdbId(cell: string | undefined): string | undefined {
-  if (!hasValue(cell)) {
-    return undefined;
-  }
+export function parseImdbId(cell: string): string {
   const id = /\btt\d{7,10}\b/.exec(cell.toLowerCase())?.[0];
   if (!id) {
     throw createCellError('IMDb ID', cell, 'should look like tt0133093');
@@ -45,23 +36,20 @@ export function parseImdbId(cell: string | undefined): string | undefined {
   return id;
 }
 
-/** Also reads a spreadsheet's 1999.0, and the first year of a series' 2008–2013. */
-export function parseYear(cell: string | undefined): number | undefined {
-  if (!hasValue(cell)) {
-    return undefined;
-  }
-  if (!/^\d{4}([.,]0+| ?[-–] ?(\d{4})?)?$/.test(cell)) {
+/** Also reads the first year of a series' 2008–2013. */
+export function parseYear(cell: string): number {
+  if (!/^\d{4}( ?[-–] ?(\d{4})?)?$/.test(cell)) {
     throw createCellError('year', cell, 'should have four digits');
   }
   return parseInt(cell, 10);
 }
 
-export function parseKind(cell = ''): ImportRow['kind'] {
+export function parseKind(cell: string): ImportRow['kind'] {
   return KINDS_BY_TYPE.get(normalizeHeader(cell));
 }
 
-export function parseBoolean(cell: string | undefined, label: string): boolean {
-  if (!hasValue(cell) || FALSE_VALUE.test(cell)) {
+export function parseBoolean(cell: string, label: string): boolean {
+  if (FALSE_VALUE.test(cell)) {
     return false;
   }
   if (!TRUE_VALUE.test(cell)) {
@@ -89,13 +77,7 @@ export function inferRatingScale(cells: string[]): RatingScale {
 }
 
 /** Returns the rating out of 5. Trackers write 0 for a title without a rating. */
-export function parseRating(
-  cell: string | undefined,
-  fileScale: RatingScale = '5',
-): number | undefined {
-  if (!hasValue(cell)) {
-    return undefined;
-  }
+export function parseRating(cell: string, fileScale: RatingScale = '5'): number | undefined {
   const {value, scale = fileScale} = splitRating(cell);
   const rating = (value * MAX_RATING) / Number(scale);
   if (rating > MAX_RATING || !Number.isInteger(rating / RATING_STEP)) {
@@ -105,21 +87,20 @@ export function parseRating(
   return rating || undefined;
 }
 
-export function parseNote(cell: string | undefined): string | undefined {
-  const note = cell && unescapeFormula(cell);
-  if (note && note.length > MAX_NOTE_LENGTH) {
-    throw new CellError(
-      `The note is longer than ${MAX_NOTE_LENGTH.toLocaleString('en')} characters.`,
+export function parseText(cell: string, label: string, maxLength: number): string {
+  const text = unescapeFormula(cell);
+  if (text.length > maxLength) {
+    throw createCellError(
+      label,
+      text,
+      `is longer than ${maxLength.toLocaleString('en')} characters`,
     );
   }
-  return note;
+  return text;
 }
 
 /** Reads S2E5. A bare number, which Simkl writes for anime, is an episode of season 1. */
-export function parseEpisode(cell: string | undefined): EpisodeNumber | undefined {
-  if (!hasValue(cell)) {
-    return undefined;
-  }
+export function parseEpisode(cell: string): EpisodeNumber {
   const [, season = '1', number] = /^(?:s(\d{1,4})e|e)?(\d{1,5})$/i.exec(cell) ?? [];
   if (!number) {
     throw createCellError('episode', cell, 'should look like S2E5');

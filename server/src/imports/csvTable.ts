@@ -15,6 +15,7 @@ const MAX_PARSED_ROW_COUNT = 3 * MAX_ROW_COUNT;
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 65_536;
+const MISSING_VALUE = /^(#?n\/?a|null|none|nan|[-–—?]+|\\N)$/i;
 const JSON_START = /^\s*(\{\s*["}]|\[\s*[{\]])/;
 
 export interface CsvRecord {
@@ -73,6 +74,18 @@ function assertUsableColumns({headers, columns}: HeaderRow, fileName: string): v
   }
 }
 
+/** Outside free text, undoes full-width characters, placeholders such as N/A, and 2.0 for 2. */
+function normalizeCell(column: Column, cell: string): string {
+  if (column === 'name' || column === 'note') {
+    return cell.trim();
+  }
+  return cell
+    .normalize('NFKC')
+    .trim()
+    .replace(MISSING_VALUE, '')
+    .replace(/^(\d+)[.,]0+$/, '$1');
+}
+
 function parseRecords(text: string, header: HeaderRow, fileName: string): CsvRecord[] {
   const {data, errors, meta} = Papa.parse<string[]>(text, {
     delimiter: header.delimiter,
@@ -99,7 +112,7 @@ function parseRecords(text: string, header: HeaderRow, fileName: string): CsvRec
     }
     const cells: CsvRecord['cells'] = {};
     for (const [column, index] of header.columns) {
-      cells[column] = row[index]?.trim() || undefined;
+      cells[column] = normalizeCell(column, row[index] ?? '') || undefined;
     }
     const hasExtraCells = row.slice(header.cells.length).some(cell => cell.trim());
     return {rowNumber: rowIndex + 1, cells, hasExtraCells};

@@ -38,7 +38,7 @@ const FORMATS: FormatDefinition[] = [
   {name: 'letterboxd', markers: ['letterboxduri'], ratingScale: '5', hasUndatedViewings: true},
   {
     name: 'imdb',
-    markers: ['const', 'daterated'],
+    markers: ['const', 'daterated', 'titletype'],
     ratingScale: '10',
     watchlistMarkers: ['position', 'created'],
   },

@@ -2,7 +2,7 @@ import type {ImportFormat, ImportOptions} from '@foyer/core/imports/report';
 import {type ImportFile, isArchive, unpackArchive} from './archive';
 import {assertRowCount, parseCsvTable} from './csvTable';
 import {createUnreadableError} from './errors';
-import {type ParsedRows, readRows, type UserCalendar} from './rows';
+import {type ParsedRows, readTable, type UserCalendar} from './readTable';
 
 export interface ParsedFile extends ParsedRows {
   format: ImportFormat;
@@ -30,7 +30,7 @@ export function readImportFile(
   // In an export of several files, each member's path says what it lists.
   const isSingleFile = files.length === 1;
   const options = isSingleFile ? chosenOptions : {...chosenOptions, listType: undefined};
-  const results = tables.map(table => readRows(table, options, calendar));
+  const results = tables.map(table => readTable(table, options, calendar));
   const usedOptions = results.map(result => result.options);
   const {format, unknownHeaders} = tables[0];
   return {

@@ -38,6 +38,7 @@ export const imports = {
     favorites: 'Favorites',
   },
   example: 'For example: {{reading}}',
+  ignored: 'Not imported: {{names}}',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
   previewTitle: 'Will be added',

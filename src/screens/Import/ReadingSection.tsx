@@ -29,6 +29,7 @@ export function ReadingSection({
 }: ReadingSectionProps): ReactElement {
   const {t} = useTranslation();
   const {format, rowCount, example} = report;
+  const ignoredNames = [...report.ignoredColumns, ...report.ignoredFiles];
   return (
     <Section
       title={fileName}
@@ -62,6 +63,11 @@ export function ReadingSection({
               example.watchedOn && formatDate(example.watchedOn),
             ]),
           })}
+        </Text>
+      )}
+      {ignoredNames.length > 0 && (
+        <Text variant="detail" color="warning" numberOfLines={4}>
+          {t('imports.ignored', {names: ignoredNames.join(', ')})}
         </Text>
       )}
     </Section>

@@ -46,7 +46,7 @@ export function VotingSection({round, roundToken}: RoundSectionProps): ReactElem
   const posterWidth = usePosterWidth();
   const vote = useVoteMutation(roundToken);
   const pendingIds = usePendingVoteIds(round.code);
-  const title = round.nextTitles.find(({id}) => !pendingIds.includes(id));
+  const [title, followingTitle] = round.nextTitles.filter(({id}) => !pendingIds.includes(id));
 
   if (round.nextTitles.length === 0) {
     const isAlone = round.participants.length === 1;
@@ -80,10 +80,20 @@ export function VotingSection({round, roundToken}: RoundSectionProps): ReactElem
           onPress={() => castVote(false)}
           style={styles.voteButton}
         />
-        {/* The key also changes with each vote, so a card whose vote fails is centered again. */}
-        <SwipeCard key={`${title.id}:${vote.submittedAt}`} isEnabled={isOnline} onSwipe={castVote}>
-          <Poster title={title} width={posterWidth} />
-        </SwipeCard>
+        <View style={styles.cards}>
+          {followingTitle && (
+            <View aria-hidden style={StyleSheet.absoluteFill}>
+              <Poster title={followingTitle} width={posterWidth} />
+            </View>
+          )}
+          {/* The key also changes with each vote, so a card whose vote fails is centered again. */}
+          <SwipeCard
+            key={`${title.id}:${vote.submittedAt}`}
+            isEnabled={isOnline}
+            onSwipe={castVote}>
+            <Poster title={title} width={posterWidth} />
+          </SwipeCard>
+        </View>
         <IconButton
           icon="thumb-up-outline"
           color="success"
@@ -101,5 +111,6 @@ export function VotingSection({round, roundToken}: RoundSectionProps): ReactElem
 const styles = StyleSheet.create({
   skeleton: {alignItems: 'center'},
   row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.md},
+  cards: {zIndex: 1},
   voteButton: {width: VOTE_BUTTON_SIZE, height: VOTE_BUTTON_SIZE},
 });

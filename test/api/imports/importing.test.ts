@@ -97,7 +97,7 @@ describe('unmatched rows', () => {
     ['tt6723592,Tenet,2020,-1,,', 'rating “-1”'],
     ['tt6723592,Tenet,2020,,2021-02-30,', 'date “2021-02-30”'],
     ['tt6723592,Tenet,2020,,2999-01-01,', 'future'],
-    ['tt6723592,Tenet,2020,,,maybe', 'Watchlist value “maybe”'],
+    ['tt6723592,Tenet,2020,,,maybe', 'watchlist value “maybe”'],
     ['6723592,Tenet,2020,4,,', 'IMDb ID “6723592”'],
     [',I, Tonya,2017,4,,yes', 'more cells than the header'],
     [',,2020,4,,', 'no title or IMDb ID'],
@@ -107,6 +107,11 @@ describe('unmatched rows', () => {
       added: {viewings: 1, ratings: 1, onWatchlist: 1},
       unmatched: [{rowNumber: 4, reason: 'invalid_value', message: expect.stringContaining(cause)}],
     });
+  });
+
+  test('a row with one invalid cell is reported with its other values', async () => {
+    const {report} = await importFile([PLAIN_HEADER, 'tt6723592,Tenet,2020,4,last spring,yes']);
+    expect(report.unmatched).toMatchObject([{imdbId: 'tt6723592', rating: 4, onWatchlist: true}]);
   });
 
   test('the saved file imports once its names are corrected', async () => {
