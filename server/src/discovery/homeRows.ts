@@ -16,11 +16,12 @@ interface RowDefinition {
   id: HomeRow['id'];
   /** Matches the predicate of the row's partial index; change the two together. */
   condition: string;
-  findTitleIds(candidates: TitleIdQuery, today: Day): Promise<string[]>;
+  findTitleIds(candidates: TitleIdQuery, today: Day, rowId: string): Promise<string[]>;
 }
 
-function sampleForDay(candidates: TitleIdQuery, today: Day): Promise<string[]> {
-  return sampleTitleIds(candidates, today, ROW_LENGTH);
+/** Each row has its own seed, so that a title which qualifies for two rows is rarely in both. */
+function sampleForDay(candidates: TitleIdQuery, today: Day, rowId: string): Promise<string[]> {
+  return sampleTitleIds(candidates, `${rowId}:${today}`, ROW_LENGTH);
 }
 
 /** Ranks the latest year's titles by votes, adding earlier years until the ranking is full. */
@@ -85,7 +86,8 @@ export async function findHomeRows(db: Database, params: DiscoveryParams): Promi
   const rows = await Promise.all(
     ROW_DEFINITIONS.map(async ({id, condition, findTitleIds}) => {
       const candidates = selectReleasedTitles(db, params).where(sql.raw<SqlBool>(condition));
-      return {id, titles: await findTitleCards(db, await findTitleIds(candidates, params.today))};
+      const titleIds = await findTitleIds(candidates, params.today, id);
+      return {id, titles: await findTitleCards(db, titleIds)};
     }),
   );
   return rows.filter(row => row.titles.length > 0);

@@ -49,7 +49,7 @@ export const discovery = {
   spin: {
     title: 'Spin',
     genre: 'Genre',
-    preferredGenres: 'Any of my genres',
+    preferredGenres: 'My genres',
     result: 'Your spin',
     again: 'Spin again',
     emptyTitle: 'Nothing fits – lower the score',
@@ -67,7 +67,7 @@ export const discovery = {
     search: 'Compare {{name}} with…',
     noMatchTitle: 'No titles match',
     noMatchMessage: 'Check the spelling or try fewer words.',
-    change: 'Compare with another title',
+    change: 'Choose another',
     higher: 'Higher',
     unknown: '–',
     votes: 'Votes',

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../components/IconButton';
+import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {QueryView} from '../../components/states/QueryView';
 import {ListSkeleton} from '../../components/states/Skeleton';
@@ -19,8 +19,8 @@ export function CompareScreen({route, navigation}: ScreenProps<'Compare'>): Reac
       title={t('title.compare')}
       actions={
         otherId ? (
-          <IconButton
-            icon="swap-horizontal"
+          <Button
+            variant="link"
             label={t('discovery.compare.change')}
             onPress={() => setOtherId(undefined)}
           />

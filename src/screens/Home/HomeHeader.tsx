@@ -6,10 +6,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PickHero} from '../../components/discovery/PickHero';
 import {Skeleton, SkeletonBlock} from '../../components/states/Skeleton';
 import {Wordmark} from '../../components/Wordmark';
-import {usePaneWidth, useWindowLayout} from '../../navigation/layout';
+import {useIsWidePane, usePaneWidth, useWindowLayout} from '../../navigation/layout';
 import {colors, sizes, spacing} from '../../styles/theme';
 
-const WINDOW_HEIGHT_SHARE = 0.56;
 const MIN_HERO_HEIGHT = 300;
 const MAX_HERO_HEIGHT = 560;
 
@@ -23,7 +22,8 @@ export function HomeHeader({pick, isLoading}: HomeHeaderProps): ReactElement {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
   const width = usePaneWidth();
-  const preferredHeight = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  const windowHeightShare = useIsWidePane() ? 0.66 : 0.56;
+  const preferredHeight = Math.round(useWindowDimensions().height * windowHeightShare);
   const height = Math.min(Math.max(preferredHeight, MIN_HERO_HEIGHT), MAX_HERO_HEIGHT);
   const hasSidebar = useWindowLayout().sidebarWidth > 0;
 

@@ -47,5 +47,5 @@ export function RankedRow({titles}: {titles: TitleCard[]}): ReactElement {
 
 const styles = StyleSheet.create({
   item: {flexDirection: 'row', alignItems: 'flex-end'},
-  numeral: {marginRight: -spacing.sm, letterSpacing: -4},
+  numeral: {marginRight: -spacing.sm},
 });

@@ -32,7 +32,7 @@ export function Shortcuts(): ReactElement {
             onPress={() => navigation.push(screen)}
             style={styles.shortcut}>
             <Icon name={icon} size={26} color={color} />
-            <Text variant="label" align="center" maxFontSizeMultiplier={1.5}>
+            <Text variant="label" align="center">
               {t(labelKey)}
             </Text>
           </Touchable>
@@ -43,14 +43,14 @@ export function Shortcuts(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   shortcut: {
     ...glassSurface,
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 96,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: spacing.xxs,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
     borderRadius: radii.lg,
   },
 });

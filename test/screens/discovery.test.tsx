@@ -1,0 +1,35 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
+import {createTitleCard} from './support/cards';
+import {renderApp} from './support/renderApp';
+
+/** Renders `path` against a server whose only title is named by `getName`. */
+function renderWithTitle(path, getName) {
+  renderApp(path, ({url, params}) => {
+    const title = createTitleCard({name: getName(params)});
+    return {
+      '/home': {pick: {...title, plot: ''}, rows: []},
+      '/browse': {year: 2000, titles: [title], nextCursor: null},
+      '/coming-soon': {releases: [{date: '2099', title}], nextCursor: null},
+    }[url];
+  });
+}
+
+afterEach(() => jest.useRealTimers());
+
+test.each(['', 'browse', 'coming-soon'])('pulling down refreshes foyer://%s', async path => {
+  let name = 'Before';
+  renderWithTitle(path, () => name);
+  await screen.findByRole('button', {name: /^Before/});
+  name = 'After';
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+  expect(await screen.findByRole('button', {name: /^After/})).toBeOnTheScreen();
+});
+
+test("Home requests the new day's pick at the device's midnight", async () => {
+  jest.useFakeTimers({now: new Date(2026, 0, 15, 23, 59)});
+  renderWithTitle('', params => `Pick of ${params?.today}`);
+  await screen.findByText('Pick of 2026-01-15');
+  await act(() => jest.advanceTimersByTimeAsync(80_000));
+  expect(await screen.findByText('Pick of 2026-01-16')).toBeOnTheScreen();
+});
