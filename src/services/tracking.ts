@@ -54,7 +54,7 @@ export function logViewing(title: TitleCard): void {
   runAsMember(() => {
     const today = toLocalDay(new Date());
     queueEdits(title, createViewingEdits(getLibraryTitle(title), createUuid(), today));
-    showNotice(t('library.viewingLogged', {name: title.name}));
+    showNotice(t('library.viewingLogged'));
   });
 }
 

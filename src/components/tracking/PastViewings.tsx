@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {useLibraryTitle} from '../../hooks/library';
 import {joinDetails} from '../../i18n/format';
 import {openViewingEditor} from '../../services/tracking';
+import {useSession} from '../../store/session';
 import {colors, spacing} from '../../styles/theme';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
@@ -16,6 +17,7 @@ import {describeViewing, formatViewingDate} from './formatViewing';
 import {Stars} from './Stars';
 
 const COLLAPSED_COUNT = 3;
+const COLLAPSED_NOTE_LINES = 4;
 
 interface ViewingRowProps {
   viewing: Viewing;
@@ -25,6 +27,8 @@ interface ViewingRowProps {
 
 function ViewingRow({viewing, hasDivider, onPress}: ViewingRowProps): ReactElement {
   const {t} = useTranslation();
+  // A lapsed member cannot open the editor, which is where a long note is otherwise read.
+  const isLapsed = useSession(state => state.account?.entitlement === 'lapsed');
   const date = formatViewingDate(viewing);
   return (
     <Touchable
@@ -40,7 +44,10 @@ function ViewingRow({viewing, hasDivider, onPress}: ViewingRowProps): ReactEleme
         <Icon name="pencil-outline" size={18} color="textMuted" />
       </View>
       {viewing.note ? (
-        <Text variant="detail" color="textSecondary" numberOfLines={4}>
+        <Text
+          variant="detail"
+          color="textSecondary"
+          numberOfLines={isLapsed ? undefined : COLLAPSED_NOTE_LINES}>
           {viewing.note}
         </Text>
       ) : null}

@@ -7,7 +7,7 @@ export const library = {
   watchedState_one: 'Watched once',
   watchedState_other: 'Watched {{count}} times',
   watchedHint: 'Adds a viewing to your diary for today',
-  viewingLogged: '{{name}} is in your diary for today',
+  viewingLogged: 'Added to your diary for today',
   pastViewings: 'Your viewings',
   titleCount_one: '{{count}} title',
   titleCount_other: '{{count, number}} titles',
