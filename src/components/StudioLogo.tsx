@@ -7,6 +7,8 @@ import {Gradient} from './Gradient';
 import {getInitials} from './Portrait';
 import {Text} from './Text';
 
+const MAX_MONOGRAM_LENGTH = 3;
+
 interface StudioLogoProps {
   name: string;
   path: string | null;
@@ -23,7 +25,7 @@ export function StudioLogo({name, path, height}: StudioLogoProps): ReactElement 
         color={path ? 'textOnAccent' : 'text'}
         allowFontScaling={false}
         style={{fontSize: height * 0.36, lineHeight: height * 0.48}}>
-        {getInitials(name)}
+        {name.length <= MAX_MONOGRAM_LENGTH ? name : getInitials(name)}
       </Text>
     </View>
   );

@@ -3,6 +3,7 @@ import {StackActions} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Gradient} from '../components/Gradient';
 import {Icon} from '../components/Icon';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
@@ -12,6 +13,8 @@ import {RAIL_WIDTH, useTabBarOffset, useWindowLayout} from './layout';
 import {navigationRef} from './rootNavigation';
 import type {TabName} from './routes';
 import {TABS} from './tabs';
+
+const BAR_SCRIM = [colors.backgroundClear, colors.scrim, colors.background];
 
 /** The tabs: a floating pill on phones, a rail or a sidebar on larger windows. */
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
@@ -62,9 +65,12 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
 
   if (isBar) {
     return (
-      <View role="tablist" style={[styles.bar, {bottom}]}>
-        {items}
-      </View>
+      <>
+        <Gradient colors={BAR_SCRIM} style={[styles.scrim, {height: bottom + sizes.tabBar}]} />
+        <View role="tablist" style={[styles.bar, {bottom}]}>
+          {items}
+        </View>
+      </>
     );
   }
   return (
@@ -94,6 +100,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panelRaised,
     boxShadow: `0 8px 32px ${colors.background}`,
   },
+  scrim: {position: 'absolute', bottom: 0, left: 0, right: 0},
   barItem: {flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill},
   selected: {backgroundColor: colors.border},
   sidebar: {backgroundColor: colors.panel, borderRightWidth: 1, borderRightColor: colors.border},

@@ -7,7 +7,7 @@ const TABLET_MIN_SIDE = 600;
 const FULL_SIDEBAR_MIN_WIDTH = 1280;
 const SPLIT_VIEW_MIN_WIDTH = 740;
 const WIDE_PANE_MIN_WIDTH = 700;
-export const RAIL_WIDTH = 92;
+export const RAIL_WIDTH = 100;
 const SIDEBAR_WIDTH = 208;
 
 export interface WindowLayout {

@@ -132,9 +132,9 @@ test.describe('where to watch', () => {
     await page.goto('/title/tt0083866');
     await expect(getVisibleText(page, 'No known listing in your country')).toBeVisible();
     await getButton(page, 'My services').click();
-    await page.getByRole('checkbox', {name: 'Netflix'}).click();
+    await page.getByRole('checkbox', {name: 'MUBI'}).click();
     await getButton(page, 'Done').click();
-    await expect(page.getByRole('link', {name: 'Search Netflix'})).toBeVisible();
+    await expect(page.getByRole('link', {name: 'Search MUBI'})).toBeVisible();
   });
 });
 

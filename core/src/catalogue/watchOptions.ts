@@ -1,6 +1,8 @@
 import type {TitlePage} from './titlePage';
 import {fillUrlTemplate, SERVICE_KINDS, WATCH_SERVICES, type WatchService} from './watchServices';
 
+const DEFAULT_SEARCH_COUNT = 3;
+
 export interface WatchSettings {
   /** An ISO 3166 code. */
   country: string;
@@ -44,12 +46,18 @@ export function selectWatchOptions(
   const listings: WatchOption[] = [];
   const searches: WatchOption[] = [];
 
-  for (const service of listServicesInCountry(country)) {
+  const services = listServicesInCountry(country);
+  // With no listing and no chosen service, the largest services stand in for the user's own.
+  const hasOptions = services.some(({id}) => urlsByServiceId.has(id) || myServiceIds.includes(id));
+  const defaultServices = hasOptions ? [] : services.slice(0, DEFAULT_SEARCH_COUNT);
+
+  for (const service of services) {
     const url = urlsByServiceId.get(service.id);
     const isMine = myServiceIds.includes(service.id);
+    const isNetwork = networks.some(network => service.networkNames?.includes(network.name));
     if (url) {
       listings.push({service, url, isMine});
-    } else if (isMine || networks.some(network => service.networkNames?.includes(network.name))) {
+    } else if (isMine || isNetwork || defaultServices.includes(service)) {
       searches.push({
         service,
         isMine,

@@ -28,6 +28,7 @@ const EASTERN_EUROPE = 'BG CZ EE GR HR HU LT LV PL RO RS SI SK TR';
 const EUROPE = `${NORDICS} ${WESTERN_EUROPE} ${EASTERN_EUROPE}`;
 const WORLDWIDE = {except: parseCodes('CN KP RU SY')};
 
+/** Within each kind, the largest services come first. */
 export const WATCH_SERVICES: readonly WatchService[] = [
   {
     id: 'netflix',

@@ -1,7 +1,7 @@
 import type {TitleCard} from '@foyer/core/catalogue/titleCard';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {radii, sizes, spacing} from '../../styles/theme';
+import {colors, radii, sizes, spacing} from '../../styles/theme';
 import {Artwork} from '../Artwork';
 import {getInitials} from '../Portrait';
 import {Text} from '../Text';
@@ -61,7 +61,7 @@ export function Poster({title, width}: PosterProps): ReactElement {
       width={width}
       height={height}
       sourceWidth={width <= SHARED_SOURCE_MAX_WIDTH ? SHARED_SOURCE_WIDTH : width}
-      style={{borderRadius: width <= THUMBNAIL_MAX_WIDTH ? radii.sm : radii.md}}
+      style={[styles.outline, {borderRadius: width <= THUMBNAIL_MAX_WIDTH ? radii.sm : radii.md}]}
       fallback={
         <>
           <GeneratedArtwork id={title.id} width={width} height={height} />
@@ -73,6 +73,8 @@ export function Poster({title, width}: PosterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Separates a dark poster from the background without affecting layout.
+  outline: {outlineWidth: 1, outlineStyle: 'solid', outlineColor: colors.border},
   thumbnail: {flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: spacing.sm},
   lettering: {flex: 1, justifyContent: 'flex-end', gap: spacing.xxs},
 });

@@ -1,7 +1,8 @@
 export const watch = {
   title: 'Where to watch',
   kinds: {subscription: 'Subscription', free: 'Free', rentOrBuy: 'Rent or buy'},
-  openMine: 'Open on {{service}}, one of your services',
+  mine: 'One of your services',
+  searchHeading: 'Search for it on',
   open: 'Open on {{service}}',
   search: 'Search {{service}}',
   caveat: 'These services list this title. Check there whether it plays today, and what it costs.',

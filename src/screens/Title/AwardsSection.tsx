@@ -2,6 +2,7 @@ import type {TitlePage} from '@foyer/core/catalogue/titlePage';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {FactLine} from '../../components/detail/FactLine';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
@@ -40,7 +41,8 @@ export function AwardsSection({title}: {title: TitlePage}): ReactElement {
   ];
 
   return (
-    <Section title={t('title.awards.title')} subtitle={title.awardsSummary ?? undefined}>
+    <Section title={t('title.awards.title')}>
+      {title.awardsSummary && <FactLine icon="medal-outline" text={title.awardsSummary} />}
       {rows.length > 0 && <View>{isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)}</View>}
       {rows.length > COLLAPSED_ROW_COUNT && (
         <ExpandButton

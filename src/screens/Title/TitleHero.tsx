@@ -14,7 +14,7 @@ import {Poster} from '../../components/titles/Poster';
 import {useToday} from '../../hooks/clock';
 import {formatDuration, joinDetails} from '../../i18n/format';
 import {useIsWidePane, usePaneWidth} from '../../navigation/layout';
-import {colors, radii, spacing} from '../../styles/theme';
+import {spacing} from '../../styles/theme';
 
 /** Above this text scale, the name needs the poster's share of the width. */
 const MAX_FONT_SCALE_BESIDE_POSTER = 1.3;
@@ -80,11 +80,7 @@ export function TitleHero({card, page}: {card: TitleCard; page?: TitlePage}): Re
         />
       }>
       <View style={styles.identity}>
-        {showsPoster && (
-          <View style={styles.poster}>
-            <Poster title={card} width={isWide ? 140 : 96} />
-          </View>
-        )}
+        {showsPoster && <Poster title={card} width={isWide ? 140 : 96} />}
         <View style={styles.text}>
           <Countdown releaseDate={card.releaseDate} />
           <HeroName name={card.name} />
@@ -101,8 +97,7 @@ export function TitleHero({card, page}: {card: TitleCard; page?: TitlePage}): Re
 }
 
 const styles = StyleSheet.create({
-  dimmed: {opacity: 0.55},
+  dimmed: {opacity: 0.75},
   identity: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg},
-  poster: {borderRadius: radii.md + 1, borderWidth: 1, borderColor: colors.glassSelected},
   text: {flex: 1, gap: spacing.xs},
 });

@@ -13,7 +13,7 @@ import {WatchSettingsForm} from '../../components/watch/WatchSettingsForm';
 import {getCountryName} from '../../i18n/countries';
 import {openExternalUrl} from '../../services/externalLinks';
 import {useWatchSettings} from '../../store/watchSettings';
-import {WatchListings} from './WatchListings';
+import {ServiceGroup} from './ServiceGroup';
 
 export function WatchSection({title}: {title: TitlePage}): ReactElement {
   const {t} = useTranslation();
@@ -23,6 +23,8 @@ export function WatchSection({title}: {title: TitlePage}): ReactElement {
   const closeSettings = (): void => setIsEditing(false);
 
   const {listings, searches, foreignListingCount} = selectWatchOptions(title, settings);
+  // Listings are sorted, so a kind with one of the user's services comes first.
+  const kinds = [...new Set(listings.map(listing => listing.service.kind))];
   const country = getCountryName(settings.country);
   const networkNames = title.studios
     .filter(studio => studio.role === 'network')
@@ -34,10 +36,23 @@ export function WatchSection({title}: {title: TitlePage}): ReactElement {
       title={t('watch.title')}
       action={{label: country, icon: 'earth', onPress: openSettings}}>
       <Card>
+        {kinds.map(kind => (
+          <ServiceGroup
+            key={kind}
+            action="open"
+            heading={t(`watch.kinds.${kind}`)}
+            options={listings.filter(listing => listing.service.kind === kind)}
+          />
+        ))}
         {listings.length > 0 ? (
-          <WatchListings listings={listings} />
+          <Text variant="caption" color="textMuted">
+            {t('watch.caveat')}
+          </Text>
         ) : (
           <Text variant="strong">{t('watch.empty')}</Text>
+        )}
+        {searches.length > 0 && (
+          <ServiceGroup action="search" heading={t('watch.searchHeading')} options={searches} />
         )}
         {foreignListingCount > 0 && (
           <FactLine icon="earth" text={t('watch.foreignListings', {count: foreignListingCount})} />
@@ -46,15 +61,6 @@ export function WatchSection({title}: {title: TitlePage}): ReactElement {
           <FactLine icon="television" text={t('watch.network', {names: networkNames.join(', ')})} />
         )}
         <ChipGroup>
-          {searches.map(({service, url}) => (
-            <Chip
-              key={service.id}
-              role="link"
-              icon="magnify"
-              label={t('watch.search', {service: service.name})}
-              onPress={() => openExternalUrl(url)}
-            />
-          ))}
           {simklUrl && (
             <Chip
               role="link"
