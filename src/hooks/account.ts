@@ -68,7 +68,7 @@ export function useExportMutation(): UseMutationResult<boolean, Error, ExportFor
       });
       return getPlatform().files.saveFile({...EXPORT_FILES[format], bytes: new Uint8Array(data)});
     },
-    // The client cannot read an error body as binary data, so a refresh detects an expired token.
+    // An arraybuffer response hides the error code, so a refresh checks for a revoked token.
     onSettled: (_isSaved, error) =>
       error && void queryClient.invalidateQueries({queryKey: ACCOUNT_QUERY_KEY}),
   });

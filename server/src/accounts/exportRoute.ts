@@ -1,7 +1,7 @@
 import {exportFormatSchema, EXPORT_FILES} from '@foyer/core/accounts/export';
 import {formatCsv} from '@foyer/core/csv';
+import AdmZip from 'adm-zip';
 import {isDate} from 'date-fns/isDate';
-import {strToU8, zipSync} from 'fflate';
 import {z} from 'zod';
 import type {ServerContext} from '../context';
 import {requireUser} from '../http/access';
@@ -43,12 +43,12 @@ function flattenRow(row: object): object {
   );
 }
 
-function createCsvArchive(rowsByEntity: RowsByEntity): Buffer {
-  const files = Object.entries(rowsByEntity).map(([entity, rows]) => [
-    `${entity}.csv`,
-    strToU8(formatCsv(rows.map(flattenRow))),
-  ]);
-  return Buffer.from(zipSync(Object.fromEntries(files)));
+function createCsvArchive(rowsByEntity: RowsByEntity): Promise<Buffer> {
+  const archive = new AdmZip();
+  for (const [entity, rows] of Object.entries(rowsByEntity)) {
+    archive.addFile(`${entity}.csv`, Buffer.from(formatCsv(rows.map(flattenRow))));
+  }
+  return archive.toBufferPromise();
 }
 
 export function registerExportRoute(api: Api, context: ServerContext): void {
