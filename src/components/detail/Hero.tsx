@@ -10,6 +10,8 @@ const TOP_SCRIM = [colors.scrim, colors.backgroundClear];
 const BOTTOM_SCRIM = [colors.backgroundClear, colors.scrim, colors.background];
 /** How far above the text the scrim starts. */
 const SCRIM_OVERHANG = 110;
+/** The text starts below this share of the artwork's height, and large text makes the hero taller. */
+const CLEAR_ARTWORK_SHARE = 0.56;
 const LONG_NAME_LENGTH = 26;
 const LONG_WORD = /[^\s-]{12}/;
 
@@ -24,11 +26,15 @@ interface HeroProps {
 export function Hero({minHeight, artwork, children}: HeroProps): ReactElement {
   const barHeight = useDetailBarHeight();
   return (
-    <View style={[styles.hero, {minHeight, paddingTop: barHeight + spacing.xxxl}]}>
+    <View
+      style={[
+        styles.hero,
+        {minHeight, paddingTop: Math.max(barHeight, minHeight * CLEAR_ARTWORK_SHARE)},
+      ]}>
       <View style={StyleSheet.absoluteFill}>{artwork}</View>
       <Gradient colors={TOP_SCRIM} style={[styles.topScrim, {height: barHeight}]} />
       <View style={styles.content}>
-        <Gradient colors={BOTTOM_SCRIM} style={styles.bottomScrim} />
+        <Gradient colors={BOTTOM_SCRIM} locations={[0, 0.42, 0.86]} style={styles.bottomScrim} />
         {children}
       </View>
     </View>

@@ -8,7 +8,7 @@ import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 
 export const PERSON_TILE_WIDTH = 104;
-const MAX_TILE_SCALE = 1.8;
+const MAX_TILE_SCALE = 2;
 
 interface PersonTileProps extends Partial<CreditLines> {
   name: string;

@@ -5,6 +5,7 @@ export const title = {
   openSeries: 'Open the series',
   notFound: 'Not found',
   searchInstead: 'Search Foyer',
+  since: 'Since {{year}}',
   directedBy: 'Directed by',
   createdBy: 'Created by',
   moreAuthors: 'and {{count}} more',

@@ -1,5 +1,6 @@
 import type {SeriesOutline} from '@foyer/core/catalogue/episodes';
 import type {TitlePage} from '@foyer/core/catalogue/titlePage';
+import {listUpNext} from '@foyer/core/library/upNext';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,6 +12,7 @@ import {QueryView} from '../../components/states/QueryView';
 import {ListSkeleton} from '../../components/states/Skeleton';
 import {SeasonProgress} from '../../components/tracking/SeasonProgress';
 import {useToday} from '../../hooks/clock';
+import {useLibraryTitle} from '../../hooks/library';
 import {useSeasonQuery} from '../../hooks/titles';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
 import {EpisodeScoreGrid} from './EpisodeScoreGrid';
@@ -62,7 +64,8 @@ export function SeasonsSection({
   series: SeriesOutline;
 }): ReactElement | null {
   const {t} = useTranslation();
-  const [selectedSeason, setSelectedSeason] = useState<number>();
+  const [upNext] = listUpNext([useLibraryTitle(title)], useToday());
+  const [selectedSeason, setSelectedSeason] = useState(upNext?.episode.season);
   const season = selectedSeason ?? listSeasonNumbers(series.seasons)[0];
   if (season === undefined) {
     return null;

@@ -25,7 +25,7 @@ function formatYears({year}: TitleCard, series: TitlePage['series'] = null): str
     return t('common.unknownYear');
   }
   if (series?.status === 'airing') {
-    return `${year}–`;
+    return t('title.since', {year});
   }
   return series?.endYear && series.endYear > year ? `${year}–${series.endYear}` : String(year);
 }
