@@ -15,7 +15,8 @@ const PORTRAIT_DIRECTORY = `${ART_DIRECTORY}/people`;
 
 export interface CatalogueContents {
   entities: EntityReading[];
-  titles: TitleUpdate[];
+  /** Updates are built batch by batch, while PostgreSQL stores the previous batch. */
+  titles: {titleId: string; buildUpdate(): TitleUpdate}[];
 }
 
 export interface CatalogueSource {
@@ -25,8 +26,15 @@ export interface CatalogueSource {
 }
 
 export function openSample(today: Day): CatalogueSource {
-  const contents = buildSampleCatalogue(today);
-  return {fingerprint: hash('sha1', JSON.stringify(contents)), read: () => contents};
+  const sample = buildSampleCatalogue(today);
+  const titles = sample.titles.map(update => ({
+    titleId: update.titleId,
+    buildUpdate: () => update,
+  }));
+  return {
+    fingerprint: hash('sha1', JSON.stringify(sample)),
+    read: () => ({entities: sample.entities, titles}),
+  };
 }
 
 /** Reads a gzipped JSON Lines file. A missing file has no records. */
@@ -48,7 +56,7 @@ function readPortraits(directory: string): EntityReading[] {
   }));
 }
 
-function readTitles(directory: string): TitleUpdate[] {
+function readTitles(directory: string): CatalogueContents['titles'] {
   const artPath = join(directory, ART_DIRECTORY);
   const artFileNames = new Set(existsSync(artPath) ? readdirSync(artPath) : []);
   const episodesByTitleId = groupBy(
@@ -57,7 +65,10 @@ function readTitles(directory: string): TitleUpdate[] {
   );
   return [TITLES_FILE, EARLIER_TITLES_FILE]
     .flatMap(fileName => readRecords<TitleRecord>(join(directory, fileName)))
-    .map(record => toTitleUpdate(record, episodesByTitleId[record.id], artFileNames));
+    .map(record => ({
+      titleId: record.id,
+      buildUpdate: () => toTitleUpdate(record, episodesByTitleId[record.id], artFileNames),
+    }));
 }
 
 /** Opens a catalogue directory. Only its titles file is required. */

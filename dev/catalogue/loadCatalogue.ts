@@ -1,19 +1,13 @@
 import {toLocalDay} from '@foyer/core/dates';
-import {buildStoredPages} from '@foyer/server/catalogue/pages/storedPages';
 import {runWithCatalogueLock} from '@foyer/server/catalogue/storage/locks';
 import {removeTitles} from '@foyer/server/catalogue/storage/titles';
-import {storeEntities, storeTitles} from '@foyer/server/catalogue/store';
 import {isAnyOf} from '@foyer/server/catalogue/titleQueries';
 import type {ServerContext} from '@foyer/server/context';
 import type {Database} from '@foyer/server/database/connection';
-import {SingleBar} from 'cli-progress';
-import {chunk, difference, forEachAsync} from 'es-toolkit';
+import {difference} from 'es-toolkit';
 import {sql} from 'kysely';
-import {type CatalogueContents, openDirectory, openSample} from './catalogueSources';
-
-const BATCH_SIZE = 2000;
-/** While PostgreSQL works on one batch, this process prepares the next. */
-const BATCH_CONCURRENCY = 3;
+import {openDirectory, openSample} from './catalogueSources';
+import {storeContents} from './storeContents';
 
 interface LoadRecord {
   /** Null while a load is in progress or after it was interrupted. */
@@ -58,53 +52,6 @@ async function deleteUncreditedEntities(db: Database): Promise<void> {
   `.execute(db);
 }
 
-/** Runs `action` on batches of `items`, with a progress bar if there is more than one batch. */
-async function processInBatches<Item>(
-  label: string,
-  items: Item[],
-  action: (batch: Item[]) => Promise<unknown>,
-): Promise<void> {
-  const progressBar =
-    items.length > BATCH_SIZE
-      ? new SingleBar({
-          format: `${label} [{bar}] {value}/{total}`,
-          noTTYOutput: true,
-          notTTYSchedule: 5000,
-        })
-      : undefined;
-  progressBar?.start(items.length, 0);
-  try {
-    await forEachAsync(
-      chunk(items, BATCH_SIZE),
-      async batch => {
-        await action(batch);
-        progressBar?.increment(batch.length);
-      },
-      {concurrency: BATCH_CONCURRENCY},
-    );
-  } finally {
-    progressBar?.stop();
-  }
-}
-
-async function storeContents(
-  context: ServerContext,
-  {entities, titles}: CatalogueContents,
-): Promise<void> {
-  await processInBatches('Loading titles', titles, batch => storeTitles(context, batch));
-  await deleteUncreditedEntities(context.db);
-  await storeEntities(context, entities);
-  await sql`vacuum analyze titles, title_readings, excluded_titles, episodes, entities, credits, external_ids, artwork`.execute(
-    context.db,
-  );
-  await processInBatches(
-    'Building pages',
-    titles.map(title => title.titleId),
-    batch => buildStoredPages(context, batch),
-  );
-  await sql`vacuum analyze title_pages`.execute(context.db);
-}
-
 /**
  * Loads `catalogueDirectory`, or the sample catalogue when it is undefined, in place of the one
  * loaded before. Users' data and titles fetched from providers stay.
@@ -128,5 +75,7 @@ export async function loadCatalogue(
     contents.titles.map(title => title.titleId),
   );
   await storeContents(context, contents);
+  await deleteUncreditedEntities(db);
+  await sql`vacuum analyze`.execute(db);
   await sql`update dev.catalogue_load set fingerprint = ${source.fingerprint}`.execute(db);
 }

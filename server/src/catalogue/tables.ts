@@ -1,7 +1,7 @@
 import type {SeriesStatus} from '@foyer/core/catalogue/episodes';
 import type {ExternalSource} from '@foyer/core/catalogue/ids';
 import type {TitleKind} from '@foyer/core/catalogue/titleCard';
-import type {CreditRole, Provider, StudioRole} from '@foyer/core/catalogue/titlePage';
+import type {CreditRole, Provider, StudioRole, TitlePage} from '@foyer/core/catalogue/titlePage';
 import type {Day, PartialDate} from '@foyer/core/dates';
 import type {Generated} from 'kysely';
 import type {ImageReference, TitleReading} from './reading';
@@ -36,7 +36,7 @@ export interface TitlesTable {
   franchiseName: string | null;
   franchiseOrder: number | null;
   seriesStatus: SeriesStatus | null;
-  /** Equal for titles with the same kind, main language and set of genres. */
+  /** Equal for titles with the same kind and defining genres. */
   genreGroup: string | null;
   /** Makes a change to the episodes a change to this row, which raises `updatedAt`. */
   episodesHash: string | null;
@@ -52,8 +52,8 @@ export interface CatalogueTables {
   titles: TitlesTable;
   /** Each provider's last good reading of a stored or excluded title. */
   titleReadings: {titleId: string; provider: Provider; reading: TitleReading; fetchedAt: Date};
-  /** Serialized replies of the title route. A write deletes the rows that it makes stale. */
-  titlePages: {titleId: string; body: string; shownTitleIds: string[]; builtAt: Date};
+  /** Replies of the title route. A write deletes the rows that it makes stale. */
+  titlePages: {titleId: string; body: TitlePage; shownTitleIds: string[]; builtAt: Date};
   /** IMDb ids that were merged into another id. */
   titleAliases: {aliasId: string; titleId: string};
   /** Known IMDb ids that the catalogue does not hold. */

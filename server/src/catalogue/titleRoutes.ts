@@ -24,8 +24,20 @@ function sendSerialized(reply: FastifyReply, json: string, extraFields?: object)
   reply.type('application/json; charset=utf-8').send(body);
 }
 
+async function readOrBuildPage(context: ServerContext, titleId: string): Promise<string> {
+  const storedJson = await readStoredPage(context, titleId);
+  if (storedJson) {
+    return storedJson;
+  }
+  const [page] = await buildStoredPages(context, [titleId]);
+  if (!page) {
+    throw createUnknownTitleError(titleId);
+  }
+  return JSON.stringify(page);
+}
+
 export function registerTitleRoutes(api: Api, context: ServerContext): void {
-  const runOnce = createSingleFlight<string | undefined>();
+  const runOnce = createSingleFlight<string>();
 
   async function loadPage(
     requestedId: string,
@@ -36,15 +48,7 @@ export function registerTitleRoutes(api: Api, context: ServerContext): void {
       return {titleId: requestedId, json: storedJson};
     }
     const titleId = await requireTitleId(context, requestedId, requesterIp);
-    const json = await runOnce(
-      titleId,
-      async () =>
-        (await readStoredPage(context, titleId)) ?? (await buildStoredPages(context, [titleId]))[0],
-    );
-    if (!json) {
-      throw createUnknownTitleError(requestedId);
-    }
-    return {titleId, json};
+    return {titleId, json: await runOnce(titleId, () => readOrBuildPage(context, titleId))};
   }
 
   api.get(

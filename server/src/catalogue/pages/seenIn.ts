@@ -8,6 +8,7 @@ export async function findSeenIn(
   userId: string,
   titleId: string,
 ): Promise<Record<string, SeenTitle[]>> {
+  // The scalar subquery probes the diary by key, so the cost does not grow with the library.
   const {rows} = await sql<{entityId: string; titles: SeenTitle[]}>`
     select entity_id,
       json_agg(json_build_object('id', id, 'name', name, 'year', year) order by popularity desc, id) as titles
@@ -16,7 +17,7 @@ export async function findSeenIn(
       from credits as own
       join credits as other on other.entity_id = own.entity_id and other.title_id <> own.title_id
       where own.title_id = ${titleId} and own.role = any(${creditRoleSchema.options})
-        and other.title_id in (select title_id from watched_titles where user_id = ${userId})
+        and (select true from watched_titles where user_id = ${userId} and title_id = other.title_id)
     ) as seen
     join titles on titles.id = seen.title_id
     group by entity_id

@@ -1,3 +1,4 @@
+import type {TitlePage} from '@foyer/core/catalogue/titlePage';
 import {toUtcDay} from '@foyer/core/dates';
 import {chunk, uniq} from 'es-toolkit';
 import {sql} from 'kysely';
@@ -10,7 +11,8 @@ import {assembleTitlePages} from './titlePage';
 const MAX_PAGE_AGE_MS = 24 * 60 * 60 * 1000;
 const MAX_MISSING_PAGES_PER_RUN = 20_000;
 const MAX_EXPIRED_PAGES_PER_RUN = 2000;
-const REFRESH_BATCH_SIZE = 200;
+/** Small enough that a batch holds up neither requests nor writers noticeably. */
+const REFRESH_BATCH_SIZE = 50;
 
 /** Returns the stored page's JSON. This is the hottest query, so it is a prepared statement. */
 export async function readStoredPage(
@@ -19,17 +21,17 @@ export async function readStoredPage(
 ): Promise<string | undefined> {
   const {rows} = await pool.query<{body: string}>({
     name: 'readStoredPage',
-    text: 'select body from title_pages where title_id = $1',
+    text: 'select body::text from title_pages where title_id = $1',
     values: [titleId],
   });
   return rows[0]?.body;
 }
 
-/** Builds and stores the pages of the stored titles among `titleIds`, and returns their JSON. */
+/** Builds and stores the pages of the stored titles among `titleIds`. */
 export function buildStoredPages(
-  {db, clock}: ServerContext,
+  {db, clock}: Pick<ServerContext, 'db' | 'clock'>,
   titleIds: string[],
-): Promise<string[]> {
+): Promise<TitlePage[]> {
   return runWithCatalogueLock(db, 'shared', async transaction => {
     const builtAt = clock.now();
     const pages = await assembleTitlePages(transaction, titleIds, toUtcDay(builtAt));
@@ -38,7 +40,7 @@ export function buildStoredPages(
       .sort((first, second) => first.id.localeCompare(second.id))
       .map(page => ({
         titleId: page.id,
-        body: JSON.stringify(page),
+        body: page,
         shownTitleIds: uniq(
           [...page.franchiseParts, ...page.similar.map(({title}) => title)].map(({id}) => id),
         ),
@@ -49,7 +51,7 @@ export function buildStoredPages(
         (excluded.body, excluded.shown_title_ids, excluded.built_at)
     `;
     await insertRows(transaction, 'titlePages', rows, conflictClause);
-    return rows.map(row => row.body);
+    return pages;
   });
 }
 

@@ -128,7 +128,11 @@ export async function assembleTitlePages(
   const entities = await findShownEntities(db, titles);
   const franchiseParts = await findFranchiseParts(db, titles);
   const standings = await findStandings(db, rows);
-  const similarTitles = await findSimilarTitlesById(db, titleIds);
+  // The franchise has its own section on the page.
+  const similarTitles = await findSimilarTitlesById(db, titleIds, {
+    filters: {},
+    includesFranchise: false,
+  });
 
   return titles.flatMap(title => {
     const row = rowsById[title.id];

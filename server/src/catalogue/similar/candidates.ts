@@ -5,9 +5,9 @@ import {buildFilterCondition, TITLE_CARD_COLUMNS} from '../titleQueries';
 import type {Connection, TitleProfile} from './ranking';
 
 /** How many of the best-known titles are considered for each person, studio, setting and so on. */
-const POOL_SIZE = 24;
+const POOL_SIZE = 16;
 
-const ROLE_WEIGHTS = {creator: 2.6, director: 2.2, writer: 1.4, studio: 1.3, actor: 1.5};
+const ROLE_WEIGHTS = {creator: 2.6, director: 2.2, writer: 1.4, studio: 1, actor: 1.5};
 /** Each step down the billing order multiplies a credit's weight by this. */
 const BILLING_DECAY = 0.85;
 /** A studio with more titles than this has less of a house style, and weighs less. */
@@ -58,16 +58,16 @@ export async function findCreditConnections(
   });
 }
 
-/** For each of `keys`, finds the best-known titles that meet `matchesKey`, a condition on `key`. */
+/** For each of `keys`, finds the best-known titles whose `keyExpression` has that value. */
 export async function findTitlePools(
   db: Database,
   keys: (string | null)[],
-  matchesKey: RawBuilder<unknown>,
+  keyExpression: RawBuilder<unknown>,
   filters: TitleFilters,
 ): Promise<Map<string | null, string[]>> {
   const {rows} = await sql<{key: string; titleIds: string[]}>`
     select key, to_json(array(
-      select id from titles where ${matchesKey} and ${buildFilterCondition(filters)}
+      select id from titles where ${keyExpression} = key and ${buildFilterCondition(filters)}
       order by popularity desc limit ${POOL_SIZE}
     )) as title_ids
     from unnest(${[...new Set(keys)]}::text[]) as key
@@ -84,10 +84,20 @@ export async function findProfiles(
 ): Promise<TitleProfile[]> {
   const rows = await db
     .selectFrom('titles')
-    .select([...TITLE_CARD_COLUMNS, 'popularity', sql<string | null>`languages[1]`.as('language')])
+    .select([
+      ...TITLE_CARD_COLUMNS,
+      'popularity',
+      'franchiseId',
+      sql<string | null>`languages[1]`.as('language'),
+    ])
     .where(builder => builder.and(conditions))
     .orderBy('popularity', 'desc')
     .limit(limit)
     .execute();
-  return rows.map(({popularity, language, ...card}) => ({card, popularity, language}));
+  return rows.map(({popularity, franchiseId, language, ...card}) => ({
+    card,
+    popularity,
+    franchiseId,
+    language,
+  }));
 }

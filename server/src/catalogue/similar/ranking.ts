@@ -1,11 +1,11 @@
 import type {TitleCard} from '@foyer/core/catalogue/titleCard';
 import type {SimilarityReason, SimilarTitle} from '@foyer/core/catalogue/titlePage';
 import {sumBy} from 'es-toolkit';
+import {listDefiningGenres} from './genreGroup';
 
 export const SIMILAR_TITLE_COUNT = 12;
 
 const MAX_TITLES_PER_CONNECTION = 3;
-const MAX_REASON_GENRE_COUNT = 2;
 const AVERAGE_SCORE = 6.5;
 const MAX_YEAR_DISTANCE = 30;
 
@@ -14,8 +14,8 @@ const WEIGHTS = {
   furtherConnection: 0.5,
   voteMagnitude: 0.5,
   scorePoint: 0.35,
-  sameKind: 1.5,
-  sameLanguage: 0.8,
+  sameKind: 2,
+  languageMismatch: -1.5,
   yearDistance: -0.03,
   formatMismatch: -1.5,
   audienceMismatch: -4,
@@ -30,6 +30,7 @@ export interface TitleProfile {
   card: TitleCard;
   popularity: number;
   language: string | null;
+  franchiseId: string | null;
 }
 
 /** A person, studio, franchise or setting of one title, and the titles that share it. */
@@ -66,6 +67,10 @@ function scoreCandidate(
   const hasFormatMismatch = FORMAT_GENRES.some(
     genre => genres.includes(genre) !== card.genres.includes(genre),
   );
+  const hasLanguageMismatch =
+    subject.language !== null &&
+    candidate.language !== null &&
+    subject.language !== candidate.language;
   const hasAudienceMismatch = genres.includes('Family') && MATURE_RATINGS.includes(card.ageRating);
   return (
     (connections[0]?.weight ?? 0) +
@@ -74,7 +79,7 @@ function scoreCandidate(
     WEIGHTS.voteMagnitude * Math.log10(candidate.popularity + 1) +
     WEIGHTS.scorePoint * ((card.score ?? AVERAGE_SCORE) - AVERAGE_SCORE) +
     WEIGHTS.sameKind * Number(kind === card.kind) +
-    WEIGHTS.sameLanguage * Number(subject.language === candidate.language) +
+    WEIGHTS.languageMismatch * Number(hasLanguageMismatch) +
     WEIGHTS.yearDistance * Math.min(yearDistance, MAX_YEAR_DISTANCE) +
     WEIGHTS.formatMismatch * Number(hasFormatMismatch) +
     WEIGHTS.audienceMismatch * Number(hasAudienceMismatch)
@@ -82,9 +87,7 @@ function scoreCandidate(
 }
 
 function describeSharedGenres(first: TitleCard, second: TitleCard): SimilarityReason | undefined {
-  const genres = listSharedGenres(first, second)
-    .sort((left, right) => getGenreWeight(right) - getGenreWeight(left))
-    .slice(0, MAX_REASON_GENRE_COUNT);
+  const genres = listDefiningGenres(listSharedGenres(first, second));
   return genres.length > 0 ? {type: 'genres', name: genres.join(', ')} : undefined;
 }
 
@@ -101,7 +104,6 @@ export function rankSimilarTitles(
     }
   }
   const rankedCandidates = candidates
-    .filter(({card}) => card.id !== subject.card.id)
     .map(candidate => {
       const shared = connectionsByTitleId.get(candidate.card.id) ?? [];
       return {

@@ -5,12 +5,26 @@ import type {CatalogueTables} from '../tables';
 type TableName = keyof CatalogueTables;
 export type Row<Table extends TableName> = Insertable<CatalogueTables[Table]>;
 
-/** Matches an escaped backslash (captured), or the JSON escape of NUL or an unpaired surrogate. */
-const UNSTORABLE_ESCAPE_PATTERN = /(\\\\)|\\u(?:0000|d[89a-f][0-9a-f]{2})/g;
+const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
 
-/** Copies `value` without undefined properties and without the characters PostgreSQL rejects. */
-export function toStorable<Value extends object>(value: Value): Value {
-  return JSON.parse(JSON.stringify(value).replace(UNSTORABLE_ESCAPE_PATTERN, '$1'));
+/** Copies JSON data with trimmed strings, no undefined properties and nothing PostgreSQL rejects. */
+export function toStorable<Value>(value: Value): Value {
+  if (typeof value === 'string') {
+    return value.replace(UNSTORABLE_CHARACTERS, '').trim() as Value;
+  }
+  if (Array.isArray(value)) {
+    return value.map(toStorable) as Value;
+  }
+  if (typeof value !== 'object' || value === null) {
+    return value;
+  }
+  const copy = {} as Value;
+  for (const key in value) {
+    if (value[key] !== undefined) {
+      copy[key] = toStorable(value[key]);
+    }
+  }
+  return copy;
 }
 
 function toSnakeCase(name: string): string {

@@ -5,6 +5,7 @@ import {getArtworkUrl} from '../../artwork/keys';
 import type {MergedTitle} from '../merge/mergeReadings';
 import {normalizeCountry} from '../merge/vocabulary';
 import type {EntityReading, TitleReading} from '../reading';
+import {getGenreGroup} from '../similar/genreGroup';
 import type {Row} from './bulkWrites';
 
 export type IdentifiedTitle = MergedTitle & {id: string};
@@ -15,19 +16,18 @@ function toInteger(value: number | undefined): number | undefined {
 }
 
 export function toTitleRow(title: IdentifiedTitle): Row<'titles'> {
-  const {genres, languages, episodes} = title;
-  const kind = title.kind === 'series' ? 'series' : 'movie';
+  const {episodes} = title;
   return {
     id: title.id,
-    kind,
+    kind: title.kind === 'series' ? 'series' : 'movie',
     name: title.name,
     otherNames: title.otherNames,
     year: title.year,
     releaseDate: title.releaseDate,
     runtimeMin: toInteger(title.runtimeMin),
     ageRating: title.ageRating,
-    genres,
-    languages,
+    genres: title.genres,
+    languages: title.languages,
     countries: title.countries,
     score: title.score,
     criticScore: toInteger(title.criticScore),
@@ -44,7 +44,7 @@ export function toTitleRow(title: IdentifiedTitle): Row<'titles'> {
     franchiseName: title.franchise?.name,
     franchiseOrder: toInteger(title.franchise?.order),
     seriesStatus: title.seriesStatus,
-    genreGroup: genres.length > 0 ? [kind, languages[0], ...genres.toSorted()].join() : null,
+    genreGroup: getGenreGroup(title),
     episodesHash: episodes.length > 0 ? hash('sha1', JSON.stringify(episodes)) : null,
     isListed: true,
   };

@@ -36,6 +36,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on titles (franchise_id, popularity desc) where franchise_id is not null;
     create index on titles (genre_group, popularity desc);
+    create index on titles
+      ((genre_group || coalesce(languages[1], '') || (year / 10)::text), popularity desc);
     create index on titles (year, kind, score) where popularity >= 1000 and is_listed;
     create index on titles ((settings[1]), popularity desc) where settings[1] is not null;
 
@@ -49,7 +51,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create table title_pages (
       title_id text collate "C" primary key references titles on delete cascade,
-      body text compression lz4 not null,
+      body json compression lz4 not null,
       shown_title_ids text[] collate "C" not null,
       built_at timestamptz not null
     ) with (toast_tuple_target = 4080);
