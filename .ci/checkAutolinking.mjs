@@ -4,8 +4,11 @@ import {existsSync, readdirSync, readFileSync} from 'node:fs';
 
 const readJson = path => JSON.parse(readFileSync(path, 'utf8'));
 const linkedPackages = readJson(process.argv[2]).dependencies;
+const libraryNames = Object.keys(readJson('package.json').dependencies).filter(
+  name => name !== 'react-native',
+);
 
-for (const name of Object.keys(readJson('package.json').dependencies)) {
+for (const name of libraryNames) {
   const directory = `node_modules/${name}`;
   const platforms = linkedPackages[name]?.platforms;
   if (existsSync(`${directory}/android`)) {
