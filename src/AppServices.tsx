@@ -1,4 +1,5 @@
 import {type ReactElement, useEffect} from 'react';
+import {AddToListSheet} from './components/lists/AddToListSheet';
 import {PosterMenu} from './components/tracking/PosterMenu';
 import {useAccountRefresh} from './hooks/account';
 import {useConnectionMonitor} from './hooks/connection';
@@ -29,5 +30,10 @@ export function AppServices(): ReactElement {
     return () => clearTimeout(timer);
   }, []);
 
-  return <PosterMenu />;
+  return (
+    <>
+      <PosterMenu />
+      <AddToListSheet />
+    </>
+  );
 }

@@ -1,4 +1,5 @@
 import type {ListInvite, ListSummary, SharedList} from '@foyer/core/lists/list';
+import {useIsFocused} from '@react-navigation/native';
 import {
   useMutation,
   type UseMutationResult,
@@ -10,10 +11,10 @@ import {api, fetchJson} from '../services/api';
 import {persistQuery, queryClient} from '../services/queryClient';
 
 const LISTS_KEY = 'lists';
+/** How often an open list picks up other members' edits. */
+const POLL_INTERVAL_MS = 10_000;
 
 type ListMutation<Variables, Reply = void> = UseMutationResult<Reply, Error, Variables>;
-
-// Other members edit lists at any time, so a cached list is always stale.
 
 /** With `titleId`, each summary says whether its list holds that title. */
 export function useListsQuery(titleId?: string): UseQueryResult<ListSummary[]> {
@@ -26,11 +27,13 @@ export function useListsQuery(titleId?: string): UseQueryResult<ListSummary[]> {
 }
 
 export function useListQuery(listId: string): UseQueryResult<SharedList> {
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: [LISTS_KEY, listId],
     queryFn: () => fetchJson<SharedList>(`/lists/${encodeURIComponent(listId)}`),
     persister: persistQuery,
     staleTime: 0,
+    refetchInterval: ({state}) => isFocused && !state.error && POLL_INTERVAL_MS,
   });
 }
 

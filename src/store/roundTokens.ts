@@ -3,6 +3,7 @@ import {subDays} from 'date-fns/subDays';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 import {stateStorage} from '../services/storage';
+import {useSession} from './session';
 
 export interface RoundToken {
   code: string;
@@ -29,6 +30,13 @@ export const useRoundTokens = create<RoundTokensState>()(
 function markRestored(): void {
   useRoundTokens.setState({isRestored: true});
 }
+
+// The next user of the device must not vote under the previous account's name.
+useSession.subscribe(({account}, {account: previousAccount}) => {
+  if (previousAccount && account?.id !== previousAccount.id) {
+    useRoundTokens.setState({tokens: []});
+  }
+});
 
 /** Also discards the tokens of rounds that expired over a day ago. */
 export function storeRoundToken({token, round: {code, expiresAt}}: RoundSession): void {

@@ -1,99 +1,17 @@
 import type {TitleCard} from '@foyer/core/catalogue/titleCard';
-import {listNameSchema, type ListSummary} from '@foyer/core/lists/list';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {useCreateListMutation, useListItemMutation, useListsQuery} from '../../hooks/lists';
-import {getErrorMessage} from '../../services/api';
 import {runAsMember} from '../../services/memberActions';
-import {spacing} from '../../styles/theme';
+import {useAddToList} from '../../store/addToList';
 import {ActionTile} from '../ActionTile';
-import {ErrorText} from '../forms/ErrorText';
-import {SingleFieldForm} from '../forms/SingleFieldForm';
-import {Icon} from '../Icon';
-import {Sheet} from '../Sheet';
-import {QueryView} from '../states/QueryView';
-import {ListSkeleton} from '../states/Skeleton';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
-
-function ListCheckbox({list, titleId}: {list: ListSummary; titleId: string}): ReactElement {
-  const {mutate, isPending, variables, error} = useListItemMutation();
-  const isChecked = isPending ? variables.isOnList : list.hasTitle;
-  return (
-    <>
-      <Touchable
-        role="checkbox"
-        label={list.name}
-        aria-checked={isChecked}
-        disabled={isPending}
-        onPress={() => mutate({listId: list.id, titleId, isOnList: !isChecked})}
-        style={styles.checkbox}>
-        <Icon
-          name={isChecked ? 'check-circle' : 'circle-outline'}
-          size={24}
-          color={isChecked ? 'success' : 'textMuted'}
-        />
-        <Text variant="strong" style={styles.name}>
-          {list.name}
-        </Text>
-      </Touchable>
-      <ErrorText message={error && getErrorMessage(error)} />
-    </>
-  );
-}
-
-function ListChooser({titleId}: {titleId: string}): ReactElement {
-  const {t} = useTranslation();
-  const createList = useCreateListMutation();
-  const setItem = useListItemMutation();
-
-  const createListWithTitle = async (name: string): Promise<void> => {
-    const list = await createList.mutateAsync(name);
-    await setItem.mutateAsync({listId: list.id, titleId, isOnList: true});
-  };
-
-  return (
-    <QueryView query={useListsQuery(titleId)} skeleton={<ListSkeleton rowCount={2} />}>
-      {lists => (
-        <>
-          {lists.length > 0 && (
-            <View>
-              {lists.map(list => (
-                <ListCheckbox key={list.id} list={list} titleId={titleId} />
-              ))}
-            </View>
-          )}
-          <SingleFieldForm
-            label={t('lists.newList')}
-            schema={listNameSchema}
-            submitLabel={t('lists.createAndAdd')}
-            onSubmit={createListWithTitle}
-          />
-        </>
-      )}
-    </QueryView>
-  );
-}
 
 export function AddToListTile({title}: {title: TitleCard}): ReactElement {
   const {t} = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <ActionTile
-        icon="playlist-plus"
-        label={t('lists.addToList')}
-        onPress={() => runAsMember(() => setIsOpen(true))}
-      />
-      <Sheet title={t('lists.addToList')} isVisible={isOpen} onDismiss={() => setIsOpen(false)}>
-        <ListChooser titleId={title.id} />
-      </Sheet>
-    </>
+    <ActionTile
+      icon="playlist-plus"
+      label={t('lists.addToList')}
+      onPress={() => runAsMember(() => useAddToList.setState({titleId: title.id, isOpen: true}))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  checkbox: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  name: {flex: 1},
-});

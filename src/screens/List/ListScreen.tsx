@@ -5,8 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {JoinCodeCard} from '../../components/JoinCodeCard';
 import {ListRow} from '../../components/ListRow';
-import {ListQueryView} from '../../components/lists/ListQueryView';
-import {Screen} from '../../components/Screen';
+import {SharedListScreen} from '../../components/lists/SharedListScreen';
 import {ScreenList} from '../../components/ScreenList';
 import {MessageState} from '../../components/states/MessageState';
 import {Text} from '../../components/Text';
@@ -72,30 +71,25 @@ export function ListScreen({route}: ScreenProps<'List'>): ReactElement {
   const {t} = useTranslation();
   const query = useListQuery(route.params.id);
   return (
-    <Screen
-      isNarrow
-      title={query.data?.name ?? t('lists.fallbackName')}
-      offlineMessage={t('lists.offline')}>
-      <ListQueryView query={query}>
-        {list => (
-          <ScreenList
-            data={list.items}
-            keyExtractor={item => item.title.id}
-            renderItem={({item}) => <ItemRow listId={list.id} item={item} />}
-            onRefresh={query.refetch}
-            ListHeaderComponent={<ListHeader list={list} />}
-            ListEmptyComponent={
-              <MessageState
-                icon="playlist-plus"
-                title={t('lists.items.emptyTitle')}
-                message={t('lists.items.emptyMessage')}
-                action={{label: t('lists.items.find'), onPress: () => openTab('SearchTab')}}
-              />
-            }
-          />
-        )}
-      </ListQueryView>
-    </Screen>
+    <SharedListScreen query={query}>
+      {list => (
+        <ScreenList
+          data={list.items}
+          keyExtractor={item => item.title.id}
+          renderItem={({item}) => <ItemRow listId={list.id} item={item} />}
+          onRefresh={query.refetch}
+          ListHeaderComponent={<ListHeader list={list} />}
+          ListEmptyComponent={
+            <MessageState
+              icon="playlist-plus"
+              title={t('lists.items.emptyTitle')}
+              message={t('lists.items.emptyMessage')}
+              action={{label: t('lists.items.find'), onPress: () => openTab('SearchTab')}}
+            />
+          }
+        />
+      )}
+    </SharedListScreen>
   );
 }
 

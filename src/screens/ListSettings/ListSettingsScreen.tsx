@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {SingleFieldForm} from '../../components/forms/SingleFieldForm';
-import {ListQueryView} from '../../components/lists/ListQueryView';
-import {Screen} from '../../components/Screen';
+import {SharedListScreen} from '../../components/lists/SharedListScreen';
 import {ScreenScroll} from '../../components/ScreenScroll';
 import {Section} from '../../components/Section';
 import {Sheet} from '../../components/Sheet';
@@ -85,25 +84,19 @@ function DeleteOrLeaveButton({list, userId}: {list: SharedList; userId: string})
 }
 
 export function ListSettingsScreen({route}: ScreenProps<'ListSettings'>): ReactElement {
-  const {t} = useTranslation();
   const userId = useSession(state => state.account?.id);
   const query = useListQuery(route.params.id);
   return (
-    <Screen
-      isNarrow
-      title={query.data?.name ?? t('lists.fallbackName')}
-      offlineMessage={t('lists.offline')}>
-      <ListQueryView query={query}>
-        {list => (
-          <ScreenScroll onRefresh={query.refetch}>
-            <MembersSection list={list} />
-            <Section>
-              {list.role === 'owner' && <RenameButton list={list} />}
-              {userId !== undefined && <DeleteOrLeaveButton list={list} userId={userId} />}
-            </Section>
-          </ScreenScroll>
-        )}
-      </ListQueryView>
-    </Screen>
+    <SharedListScreen query={query}>
+      {list => (
+        <ScreenScroll onRefresh={query.refetch}>
+          <MembersSection list={list} />
+          <Section>
+            {list.role === 'owner' && <RenameButton list={list} />}
+            {userId !== undefined && <DeleteOrLeaveButton list={list} userId={userId} />}
+          </Section>
+        </ScreenScroll>
+      )}
+    </SharedListScreen>
   );
 }
