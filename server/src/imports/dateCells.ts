@@ -1,9 +1,11 @@
-import {TZDate} from '@date-fns/tz';
-import {type Day, daySchema, toLocalDay} from '@foyer/core/dates';
+import {tzOffset} from '@date-fns/tz';
+import {type Day, daySchema, toLocalDay, toUtcDay} from '@foyer/core/dates';
 import type {DateOrder} from '@foyer/core/imports/report';
 import {addDays} from 'date-fns/addDays';
+import {addMinutes} from 'date-fns/addMinutes';
 import {isValid} from 'date-fns/isValid';
 import {parse} from 'date-fns/parse';
+import {memoize} from 'es-toolkit';
 import {createQuestionError} from './errors';
 
 const MAX_DATE_LENGTH = 60;
@@ -33,10 +35,9 @@ function parseDay(text: string, patterns: string[]): Day | undefined {
   return undefined;
 }
 
-/** Reduces "Thursday, July 4th, 2019 8:30 PM" to "Jul 4 2019". */
-function normalizeDate(cell: string): string {
-  return cell
-    .replace(TIME_SUFFIX, '')
+/** Reduces "Thursday, July 4th, 2019" to "Jul 4 2019". */
+function normalizeDate(date: string): string {
+  return date
     .replace(WEEKDAY_PREFIX, '')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
     .replace(/(?<=\d)(st|nd|rd|th)/i, '')
@@ -49,24 +50,28 @@ function createSingleReading(day: Day | undefined): DateReadings {
   return {dayFirst: day, monthFirst: day};
 }
 
-/** Reads a date in any common spelling. A UTC timestamp gives its day in `timeZone`. */
-export function parseDateCell(cell: string, timeZone: string): DateReadings {
-  if (cell.length > MAX_DATE_LENGTH) {
-    return {};
-  }
-  if (daySchema.safeParse(cell).success) {
-    return createSingleReading(cell);
-  }
+/** Removes the time from `cell`. A UTC timestamp becomes its day in `timeZone`. */
+function removeTime(cell: string, timeZone: string): string {
   const [, utcDay, utcTime] = UTC_TIMESTAMP.exec(cell) ?? [];
   // Exporters write a date without a time as midnight UTC, which must not shift.
-  if (utcTime && !MIDNIGHT.test(utcTime) && daySchema.safeParse(utcDay).success) {
-    const instant = new TZDate(`${utcDay}T${utcTime}Z`, timeZone);
-    return isValid(instant) ? createSingleReading(toLocalDay(instant)) : {};
+  if (!utcTime || MIDNIGHT.test(utcTime) || !daySchema.safeParse(utcDay).success) {
+    return cell.replace(TIME_SUFFIX, '');
   }
-  if (SPREADSHEET_SERIAL.test(cell)) {
-    return createSingleReading(toLocalDay(addDays(SPREADSHEET_EPOCH, parseInt(cell, 10))));
+  const instant = new Date(`${utcDay}T${utcTime}Z`);
+  return isValid(instant) ? toUtcDay(addMinutes(instant, tzOffset(timeZone, instant))) : cell;
+}
+
+function parseDate(date: string): DateReadings {
+  if (date.length > MAX_DATE_LENGTH) {
+    return {};
   }
-  const text = normalizeDate(cell);
+  if (daySchema.safeParse(date).success) {
+    return createSingleReading(date);
+  }
+  if (SPREADSHEET_SERIAL.test(date)) {
+    return createSingleReading(toLocalDay(addDays(SPREADSHEET_EPOCH, parseInt(date, 10))));
+  }
+  const text = normalizeDate(date);
   if (/^\d{4}/.test(text)) {
     return createSingleReading(parseDay(text, YEAR_FIRST_PATTERNS));
   }
@@ -77,6 +82,12 @@ export function parseDateCell(cell: string, timeZone: string): DateReadings {
     dayFirst: parseDay(text, ['d M yy', 'd M yyyy']),
     monthFirst: parseDay(text, ['M d yy', 'M d yyyy']),
   };
+}
+
+/** Maps each of `cells`, a date in any common spelling, to its readings. */
+export function parseDateCells(cells: string[], timeZone: string): Map<string, DateReadings> {
+  const parseDateOnce = memoize(parseDate);
+  return new Map(cells.map(cell => [cell, parseDateOnce(removeTime(cell, timeZone))]));
 }
 
 /**

@@ -27,7 +27,9 @@ export const finishImportJob: JobDefinition = {
 
 function enqueueFinishImport(db: Database, payload: Payload, runAt?: Date): Promise<void> {
   const {name} = finishImportJob;
-  return enqueueJob(db, name, payload, {key: `${name}:${payload.userId}`, runAt});
+  // Account deletion removes the jobs whose key contains the user's id.
+  const key = `${name}:${payload.userId}:${payload.afterId}`;
+  return enqueueJob(db, name, payload, {key, runAt});
 }
 
 /** Stores `rows` for the job, and discards the unmatched rows that earlier jobs reported. */

@@ -8,7 +8,7 @@ import {
 } from '@foyer/core/imports/report';
 import {inferRatingScale} from './cells';
 import type {CsvTable} from './csvTable';
-import {parseDateCell, resolveDateOrder} from './dateCells';
+import {parseDateCells, resolveDateOrder} from './dateCells';
 import {createQuestionError} from './errors';
 import {type Column, hasAnyHeader} from './formats';
 import {readRow} from './readRow';
@@ -69,9 +69,7 @@ export function readTable(
     ...new Set(table.records.flatMap(record => record.cells[column] ?? [])),
   ];
   const ratingCells = listDistinctCells('rating');
-  const dateReadings = new Map(
-    listDistinctCells('watchedOn').map(cell => [cell, parseDateCell(cell, timeZone)]),
-  );
+  const dateReadings = parseDateCells(listDistinctCells('watchedOn'), timeZone);
   const ratingScale =
     chosen.ratingScale ?? table.format.ratingScale ?? inferRatingScale(ratingCells);
   const options = {

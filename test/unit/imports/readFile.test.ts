@@ -1,7 +1,7 @@
 import {toLocalDay} from '@foyer/core/dates';
 import {ApiError} from '@foyer/server/http/errors';
 import {parseRating} from '@foyer/server/imports/cells';
-import {parseDateCell} from '@foyer/server/imports/dateCells';
+import {parseDateCells} from '@foyer/server/imports/dateCells';
 import {readImportFile} from '@foyer/server/imports/readFile';
 import {format} from 'date-fns/format';
 import fc from 'fast-check';
@@ -40,6 +40,8 @@ const layoutArbitrary = fc.record({
   hasUpperCaseHeader: fc.boolean(),
   decimalSeparator: fc.constantFrom('.', ','),
 });
+
+const parseDateCell = cell => parseDateCells([cell], CALENDAR.timeZone).get(cell);
 
 function readRows(text: string) {
   const {rows} = readImportFile({name: 'import.csv', bytes: Buffer.from(text)}, {}, CALENDAR);
@@ -99,7 +101,7 @@ test.each([
 ])('a %s date written as %s keeps its day', (order, pattern) => {
   fc.assert(
     fc.property(dateArbitrary, date => {
-      expect(parseDateCell(format(date, pattern), CALENDAR.timeZone)[order]).toBe(toLocalDay(date));
+      expect(parseDateCell(format(date, pattern))[order]).toBe(toLocalDay(date));
     }),
   );
 });
@@ -107,7 +109,7 @@ test.each([
 test.each(['2019', 'July 2019', '2019-07', 'yesterday', '31/02/2020', '2020-02-31T10:00:00Z'])(
   '%s is not a day',
   cell => {
-    expect(parseDateCell(cell, CALENDAR.timeZone)).toEqual({});
+    expect(parseDateCell(cell)).toEqual({});
   },
 );
 
