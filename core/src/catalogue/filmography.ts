@@ -14,7 +14,9 @@ export const filmographyQuerySchema = z
     kind: titleKindSchema,
     sort: z.enum(['date', 'score', 'fame']).describe('Descending; `date` by default.'),
     decade: decadeSchema,
-    withPerson: entityIdSchema.describe('Only titles that also credit this person.'),
+    withPerson: entityIdSchema.describe(
+      'Only titles that also credit this person; for a studio, as director.',
+    ),
     tracking: z.enum(['watched', 'unwatched', 'watchlist']).describe('Signed in only.'),
     family: booleanParamSchema,
     cursor: z.string().max(200),

@@ -4,10 +4,11 @@ import type {
   FilmographyQuery,
 } from '@foyer/core/catalogue/filmography';
 import {FIRST_CATALOGUE_YEAR} from '@foyer/core/catalogue/titleCard';
-import {creditRoleSchema, studioRoleSchema} from '@foyer/core/catalogue/titlePage';
+import {type CreditRole, creditRoleSchema, studioRoleSchema} from '@foyer/core/catalogue/titlePage';
 import {type RawBuilder, sql} from 'kysely';
 import type {Database} from '../../database/connection';
 import {ApiError} from '../../http/errors';
+import type {EntityKind} from '../tables';
 import {buildFilterCondition} from '../titleQueries';
 
 const PAGE_SIZE = 200;
@@ -20,6 +21,16 @@ const SORT_KEYS = {
   fame: sql`to_char(popularity, 'FM0000000000')`,
 };
 const CURSOR_PATTERN = /^(?<sort>[a-z]+)_[\d.-]+_tt\d+$/;
+
+export interface FilmographyOwner {
+  id: string;
+  kind: EntityKind;
+}
+
+export const COLLABORATOR_ROLES: Record<EntityKind, CreditRole[]> = {
+  person: creditRoleSchema.options,
+  studio: ['director'],
+};
 
 export const IS_IN_LIBRARY = sql`coalesce(year >= ${FIRST_CATALOGUE_YEAR}, true)`;
 
@@ -51,7 +62,7 @@ export function selectEntries(entityId: string): RawBuilder<unknown> {
       stored.id is not null as is_stored,
       coalesce(stored.is_listed, excluded.reason = 'before_1980', true) as is_listed
     from (
-      select title_id, array_agg(role) as roles, max(character) as character,
+      select title_id, array_agg(distinct role) as roles, max(character) as character,
         min(billing_order) as billing_order, max(kind) as kind, max(name) as name,
         min(release_date) as release_date
       from (${selectCredits(entityId)}) as all_credits
@@ -63,6 +74,7 @@ export function selectEntries(entityId: string): RawBuilder<unknown> {
 }
 
 function buildEntryCondition(
+  owner: FilmographyOwner,
   query: FilmographyQuery,
   userId: string | undefined,
 ): RawBuilder<unknown> {
@@ -72,7 +84,10 @@ function buildEntryCondition(
     conditions.push(sql`${role} = any(roles)`);
   }
   if (withPerson) {
-    conditions.push(sql`id in (select title_id from (${selectCredits(withPerson)}) as shared)`);
+    conditions.push(sql`id in (
+      select title_id from (${selectCredits(withPerson)}) as shared
+      where role = any(${COLLABORATOR_ROLES[owner.kind]})
+    )`);
   }
   if (tracking) {
     const view = sql.table(tracking === 'watchlist' ? 'watchlistTitles' : 'watchedTitles');
@@ -86,7 +101,7 @@ function buildEntryCondition(
 
 export async function findEntryPage(
   db: Database,
-  entityId: string,
+  owner: FilmographyOwner,
   query: FilmographyQuery,
   userId: string | undefined,
 ): Promise<Pick<FilmographyPage, 'credits' | 'nextCursor'>> {
@@ -99,8 +114,8 @@ export async function findEntryPage(
     select id as title_id, kind, name, year, release_date, runtime_min, age_rating, genres, score,
       poster_url, backdrop_url, roles, character, ${position} as position,
       not ${IS_IN_LIBRARY} as is_outside_library
-    from (${selectEntries(entityId)}) as titles
-    where ${buildEntryCondition(query, userId)} and ${cursor ? sql`${position} < ${cursor}` : sql`true`}
+    from (${selectEntries(owner.id)}) as titles
+    where ${buildEntryCondition(owner, query, userId)} and ${cursor ? sql`${position} < ${cursor}` : sql`true`}
     order by position desc
     limit ${PAGE_SIZE + 1}
   `.execute(db);

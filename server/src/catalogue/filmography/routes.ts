@@ -42,7 +42,7 @@ async function loadFilmography(
   // Asked before the credits are read, so that `false` is never paired with an incomplete list.
   const isCompleting = await requestFilmography(context, entity.id);
   const [entryPage, summary] = await Promise.all([
-    findEntryPage(db, entity.id, query, userId),
+    findEntryPage(db, entity, query, userId),
     query.cursor ? null : findSummary(db, entity, query.family, userId),
   ]);
   const wikidataUrl = entity.id.startsWith('Q') ? getWikidataUrl(entity.id) : null;

@@ -1,29 +1,24 @@
 import type {FilmographySummary} from '@foyer/core/catalogue/filmography';
-import {type CreditRole, creditRoleSchema} from '@foyer/core/catalogue/titlePage';
 import {type RawBuilder, sql} from 'kysely';
 import type {Database} from '../../database/connection';
-import type {EntityKind} from '../tables';
 import {buildFilterCondition} from '../titleQueries';
-import {IS_IN_LIBRARY, selectEntries} from './entries';
+import {COLLABORATOR_ROLES, type FilmographyOwner, IS_IN_LIBRARY, selectEntries} from './entries';
 
 const BEST_KNOWN_COUNT = 10;
 const COLLABORATOR_COUNT = 12;
 const MIN_SHARED_TITLE_COUNT = 2;
-
-const COLLABORATOR_ROLES: Record<EntityKind, CreditRole[]> = {
-  person: creditRoleSchema.options,
-  studio: ['director'],
-};
+/** Someone who was never billed within this many names is an extra, not a collaborator. */
+const PRINCIPAL_CAST_SIZE = 15;
 
 /** A title's votes count for less the lower the billing: a walk-on part is not a claim to fame. */
-const FAME = sql`popularity / (1 + (coalesce(billing_order, 10) / 5.0) ^ 2)`;
+const FAME = sql`popularity / (1 + coalesce(billing_order, 10) ^ 2 / 25)`;
 
 function toJsonArray(query: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(select coalesce(json_agg(item), '[]') from (${query}) as item)`;
 }
 
 const SELECT_ROLES = sql`
-  select role, count(distinct id) as "titleCount" from entries, unnest(roles) as role
+  select role, count(*) as "titleCount" from entries, unnest(roles) as role
   group by role order by "titleCount" desc, role
 `;
 
@@ -38,26 +33,38 @@ const SELECT_YEARLY_SCORES = sql`
   from entries where year is not null and score is not null group by year order by year
 `;
 
-function selectCollaborators({id, kind}: {id: string; kind: EntityKind}): RawBuilder<unknown> {
+function selectCollaborators({id, kind}: FilmographyOwner): RawBuilder<unknown> {
   return sql`
-    select id, name, role, image_url as "portraitUrl", title_count as "titleCount"
-    from (
-      select entity_id, count(distinct title_id) as title_count, max(title_popularity) as popularity,
-        mode() within group (order by role) as role
-      from credits
+    with shared_credits as (
+      select * from (
+        select entity_id, title_id, role, billing_order, title_popularity from credits
+        union all
+        select entity_id, title_id, role, null, 0 from filmography_credits
+      ) as all_credits
       where title_id = any(array(select id from entries))
         and entity_id <> ${id} and role = any(${COLLABORATOR_ROLES[kind]})
-      group by entity_id having count(distinct title_id) >= ${MIN_SHARED_TITLE_COUNT}
-      order by title_count desc, popularity desc, entity_id limit ${COLLABORATOR_COUNT}
-    ) as shared
+    ), shared_titles as (
+      select entity_id, min(billing_order) as billing_order, max(title_popularity) as votes
+      from shared_credits group by entity_id, title_id
+    ), collaborators as (
+      select entity_id, count(*) as title_count, sum(votes) as votes
+      from shared_titles group by entity_id
+      having count(*) >= ${MIN_SHARED_TITLE_COUNT} and min(billing_order) < ${PRINCIPAL_CAST_SIZE}
+      order by title_count desc, votes desc, entity_id limit ${COLLABORATOR_COUNT}
+    )
+    select id, name, image_url as "portraitUrl", title_count as "titleCount",
+      mode() within group (order by role) as role
+    from collaborators
+    join shared_credits using (entity_id)
     join entities on id = entity_id and kind = 'person'
-    order by title_count desc, shared.popularity desc, id
+    group by id, title_count, votes
+    order by title_count desc, votes desc, id
   `;
 }
 
 export async function findSummary(
   db: Database,
-  entity: {id: string; kind: EntityKind},
+  entity: FilmographyOwner,
   family: boolean | undefined,
   userId: string | undefined,
 ): Promise<FilmographySummary | null> {

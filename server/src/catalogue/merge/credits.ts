@@ -1,6 +1,6 @@
 import {creditRoleSchema, studioRoleSchema} from '@foyer/core/catalogue/titlePage';
 import {foldText} from '@foyer/core/text';
-import {groupBy, uniqBy} from 'es-toolkit';
+import {groupBy, isSubset, uniqBy, xor} from 'es-toolkit';
 import type {CreditReading, StudioReading, TitleReadings} from '../reading';
 
 const INITIAL_OR_SUFFIX_PATTERN = /^([a-z]|jr|sr|ii|iii)$/;
@@ -11,22 +11,29 @@ function splitName(name: string): string[] {
   return text.match(/[\p{L}\p{N}+]+/gu)?.sort() ?? [text];
 }
 
-function toExactKey(name: string): string {
+function toNameKey(name: string): string {
   return splitName(name).join(' ');
 }
 
-function toLooseKey(name: string): string {
-  const words = splitName(name).filter(word => !INITIAL_OR_SUFFIX_PATTERN.test(word));
-  return words.length > 1 ? words.join(' ') : toExactKey(name);
+function isSameName(first: string, second: string): boolean {
+  return toNameKey(first) === toNameKey(second);
+}
+
+/** True when one name is the other with initials or a suffix added, as in "Samuel L. Jackson". */
+function isNameVariant(first: string, second: string): boolean {
+  const [firstWords, secondWords] = [splitName(first), splitName(second)];
+  return (
+    (isSubset(firstWords, secondWords) || isSubset(secondWords, firstWords)) &&
+    xor(firstWords, secondWords).every(word => INITIAL_OR_SUFFIX_PATTERN.test(word))
+  );
 }
 
 function findSoleMatch(
   name: string,
   candidates: CreditReading[],
-  toKey: (name: string) => string,
+  isMatch: (first: string, second: string) => boolean,
 ): CreditReading | undefined {
-  const key = toKey(name);
-  const matches = candidates.filter(candidate => toKey(candidate.name) === key);
+  const matches = candidates.filter(candidate => isMatch(candidate.name, name));
   return new Set(matches.map(match => match.personId)).size === 1 ? matches[0] : undefined;
 }
 
@@ -37,9 +44,9 @@ function linkCredit(credit: CreditReading, linkedCredits: CreditReading[]): Cred
   }
   const sameRoleCredits = linkedCredits.filter(({role}) => role === credit.role);
   const match =
-    findSoleMatch(credit.name, sameRoleCredits, toExactKey) ??
-    findSoleMatch(credit.name, linkedCredits, toExactKey) ??
-    findSoleMatch(credit.name, sameRoleCredits, toLooseKey);
+    findSoleMatch(credit.name, sameRoleCredits, isSameName) ??
+    findSoleMatch(credit.name, linkedCredits, isSameName) ??
+    findSoleMatch(credit.name, sameRoleCredits, isNameVariant);
   return match ? {...credit, personId: match.personId, name: match.name} : credit;
 }
 
@@ -53,7 +60,7 @@ export function mergeCredits({omdb, wikidata, simkl}: TitleReadings): CreditRead
   const linkedCredits = credits.filter(credit => credit.personId);
   const groups = groupBy(
     credits.map(credit => linkCredit(credit, linkedCredits)),
-    credit => `${credit.role}:${credit.personId ?? toExactKey(credit.name)}`,
+    credit => `${credit.role}:${credit.personId ?? toNameKey(credit.name)}`,
   );
   const mergedCredits = Object.values(groups).flatMap(group => {
     const characters = new Set(group.map(credit => credit.character).filter(Boolean));
@@ -71,13 +78,13 @@ export function mergeStudios({wikidata, simkl, omdb}: TitleReadings): StudioRead
   const linkedStudios = studios.map(studio => {
     const match = studio.id
       ? studio
-      : studios.find(({id, name}) => id && toExactKey(name) === toExactKey(studio.name));
+      : studios.find(({id, name}) => id && isSameName(name, studio.name));
     return {...(match ?? studio), role: studio.role};
   });
   return studioRoleSchema.options.flatMap(role =>
     uniqBy(
       linkedStudios.filter(studio => studio.role === role),
-      studio => studio.id ?? toExactKey(studio.name),
+      studio => studio.id ?? toNameKey(studio.name),
     ),
   );
 }

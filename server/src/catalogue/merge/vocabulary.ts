@@ -7,7 +7,7 @@ const GENRE_PATTERNS: Record<Genre, RegExp> = {
   Animation: /animat|anime|cartoon|stop.motion/i,
   Biography: /biograph|biopic/i,
   Comedy: /comed|sitcom|parody|satir|slapstick|mockumentary|dramedy/i,
-  Crime: /crime|gangster|heist|police|\bnoir|mafia|yakuza/i,
+  Crime: /crime|gangster|heist|police|(?<!tech.)\bnoir|mafia|yakuza/i,
   Documentary: /(?<!pseudo.)documentar|docuseries/i,
   Drama: /drama|dramedy|\bsoap|telenovela|tragicomedy/i,
   Family: /^family(?! (drama|saga))|children|\bkids/i,

@@ -124,6 +124,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       release_date text collate "C",
       primary key (entity_id, title_id, role)
     );
+    create index on filmography_credits (title_id);
 
     create table external_ids (
       source text not null,
