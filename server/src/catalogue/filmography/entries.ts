@@ -11,7 +11,7 @@ import {ApiError} from '../../http/errors';
 import type {EntityKind} from '../tables';
 import {buildFilterCondition} from '../titleQueries';
 
-const PAGE_SIZE = 200;
+export const PAGE_SIZE = 200;
 const ROLE_ORDER = [...creditRoleSchema.options, ...studioRoleSchema.options];
 
 /** Text keys, so that one keyset cursor serves every order. An unknown date sorts as the latest. */
@@ -73,6 +73,16 @@ export function selectEntries(entityId: string): RawBuilder<unknown> {
   `;
 }
 
+export function buildTrackedCondition(
+  view: 'watchedTitles' | 'watchlistTitles',
+  userId: string | undefined,
+): RawBuilder<unknown> {
+  // `offset 0` keeps one lookup by key per title, so the cost does not grow with the library.
+  return sql`exists (
+    select from ${sql.table(view)} where user_id = ${userId} and title_id = titles.id offset 0
+  )`;
+}
+
 function buildEntryCondition(
   owner: FilmographyOwner,
   query: FilmographyQuery,
@@ -90,8 +100,10 @@ function buildEntryCondition(
     )`);
   }
   if (tracking) {
-    const view = sql.table(tracking === 'watchlist' ? 'watchlistTitles' : 'watchedTitles');
-    const isTracked = sql`exists (select from ${view} where user_id = ${userId} and title_id = titles.id)`;
+    const isTracked = buildTrackedCondition(
+      tracking === 'watchlist' ? 'watchlistTitles' : 'watchedTitles',
+      userId,
+    );
     conditions.push(
       tracking === 'unwatched' ? sql`${IS_IN_LIBRARY} and not ${isTracked}` : isTracked,
     );

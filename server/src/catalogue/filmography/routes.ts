@@ -17,18 +17,20 @@ import {requestFilmography} from '../../sources/onDemand';
 import {getWikidataUrl} from '../pages/links';
 import type {CatalogueTables, EntityKind} from '../tables';
 import {findEntryPage} from './entries';
-import {findSummary} from './summary';
+import {countSeenTitles, createSummaryLoader, type SummaryLoader} from './summary';
 
 type FilmographyRequest = FastifyRequest<{Params: {id: string}; Querystring: FilmographyQuery}>;
 
 /** Returns the page with all of the entity's columns. Each route's schema keeps those of its kind. */
 async function loadFilmography(
   context: ServerContext,
+  loadSummary: SummaryLoader,
   kind: EntityKind,
   request: FilmographyRequest,
 ): Promise<FilmographyPage & Selectable<CatalogueTables['entities']>> {
   const {db} = context;
   const {params, query} = request;
+  const {cursor, family = false} = query;
   const userId = query.tracking ? requireUser(request).id : request.user?.id;
   const entity = await db
     .selectFrom('entities')
@@ -41,15 +43,18 @@ async function loadFilmography(
   }
   // Asked before the credits are read, so that `false` is never paired with an incomplete list.
   const isCompleting = await requestFilmography(context, entity.id);
-  const [entryPage, summary] = await Promise.all([
+  const [entryPage, sharedSummary, seenCount] = await Promise.all([
     findEntryPage(db, entity, query, userId),
-    query.cursor ? null : findSummary(db, entity, query.family, userId),
+    cursor ? undefined : loadSummary(entity, family, isCompleting),
+    userId && !cursor ? countSeenTitles(db, entity, family, userId) : null,
   ]);
+  const summary = sharedSummary ? {...sharedSummary, seenCount} : null;
   const wikidataUrl = entity.id.startsWith('Q') ? getWikidataUrl(entity.id) : null;
   return {...entity, ...entryPage, summary, isCompleting, wikidataUrl};
 }
 
 export function registerFilmographyRoutes(api: Api, context: ServerContext): void {
+  const loadSummary = createSummaryLoader(context.db);
   const requestSchemas = {params: entityParamsSchema, querystring: filmographyQuerySchema};
 
   api.get(
@@ -63,7 +68,7 @@ export function registerFilmographyRoutes(api: Api, context: ServerContext): voi
       },
     },
     async request => {
-      const page = await loadFilmography(context, 'person', request);
+      const page = await loadFilmography(context, loadSummary, 'person', request);
       return {...page, kind: 'person' as const, portraitUrl: page.imageUrl};
     },
   );
@@ -79,7 +84,7 @@ export function registerFilmographyRoutes(api: Api, context: ServerContext): voi
       },
     },
     async request => {
-      const page = await loadFilmography(context, 'studio', request);
+      const page = await loadFilmography(context, loadSummary, 'studio', request);
       return {...page, kind: 'studio' as const, logoUrl: page.imageUrl};
     },
   );

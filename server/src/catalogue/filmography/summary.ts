@@ -1,8 +1,17 @@
 import type {FilmographySummary} from '@foyer/core/catalogue/filmography';
 import {type RawBuilder, sql} from 'kysely';
+import {LRUCache} from 'lru-cache';
 import type {Database} from '../../database/connection';
 import {buildFilterCondition} from '../titleQueries';
-import {COLLABORATOR_ROLES, type FilmographyOwner, IS_IN_LIBRARY, selectEntries} from './entries';
+import {
+  COLLABORATOR_ROLES,
+  type FilmographyOwner,
+  IS_IN_LIBRARY,
+  PAGE_SIZE,
+  selectEntries,
+} from './entries';
+
+const CACHE_OPTIONS = {max: 1000, ttl: 5 * 60_000};
 
 const BEST_KNOWN_COUNT = 10;
 const COLLABORATOR_COUNT = 12;
@@ -12,6 +21,15 @@ const PRINCIPAL_CAST_SIZE = 15;
 
 /** A title's votes count for less the lower the billing: a walk-on part is not a claim to fame. */
 const FAME = sql`popularity / (1 + coalesce(billing_order, 10) ^ 2 / 25)`;
+
+/** The part of a summary that is the same for every user. */
+type SharedSummary = Omit<FilmographySummary, 'seenCount'>;
+
+export type SummaryLoader = (
+  owner: FilmographyOwner,
+  family: boolean,
+  isCompleting: boolean,
+) => Promise<SharedSummary | undefined>;
 
 function toJsonArray(query: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(select coalesce(json_agg(item), '[]') from (${query}) as item)`;
@@ -62,28 +80,56 @@ function selectCollaborators({id, kind}: FilmographyOwner): RawBuilder<unknown> 
   `;
 }
 
-export async function findSummary(
+async function findSummary(
   db: Database,
-  entity: FilmographyOwner,
-  family: boolean | undefined,
-  userId: string | undefined,
-): Promise<FilmographySummary | null> {
-  const seenCount = userId
-    ? sql`(select count(*) from entries join watched_titles on title_id = id and user_id = ${userId})`
-    : sql`null`;
-  const {rows} = await sql<FilmographySummary>`
+  owner: FilmographyOwner,
+  family: boolean,
+): Promise<SharedSummary | undefined> {
+  const {rows} = await sql<SharedSummary>`
     with entries as (
-      select * from (${selectEntries(entity.id)}) as titles where ${buildFilterCondition({family})}
+      select * from (${selectEntries(owner.id)}) as titles where ${buildFilterCondition({family})}
     )
     select
       (select count(*) from entries where ${IS_IN_LIBRARY}) as title_count,
-      ${seenCount} as seen_count,
       array(select distinct kind from entries order by 1) as kinds,
       array(select distinct year / 10 * 10 from entries where year is not null order by 1 desc) as decades,
       ${toJsonArray(SELECT_ROLES)} as roles,
       ${toJsonArray(SELECT_BEST_KNOWN)} as best_known,
       ${toJsonArray(SELECT_YEARLY_SCORES)} as yearly_scores,
-      ${toJsonArray(selectCollaborators(entity))} as collaborators
+      ${toJsonArray(selectCollaborators(owner))} as collaborators
   `.execute(db);
-  return rows[0] ?? null;
+  return rows[0];
+}
+
+/** Creates a loader that briefly caches the summaries of filmographies longer than one page. */
+export function createSummaryLoader(db: Database): SummaryLoader {
+  const cache = new LRUCache<string, SharedSummary>(CACHE_OPTIONS);
+  return async (owner, family, isCompleting) => {
+    const key = `${owner.id}:${family}`;
+    if (isCompleting) {
+      cache.delete(key);
+      return findSummary(db, owner, family);
+    }
+    let summary = cache.get(key);
+    if (!summary) {
+      summary = await findSummary(db, owner, family);
+      if (summary && summary.titleCount > PAGE_SIZE) {
+        cache.set(key, summary);
+      }
+    }
+    return summary;
+  };
+}
+
+export async function countSeenTitles(
+  db: Database,
+  owner: FilmographyOwner,
+  family: boolean,
+  userId: string,
+): Promise<number> {
+  const {rows} = await sql<{count: number}>`
+    select count(*) from (${selectEntries(owner.id)}) as titles
+    where ${buildTrackedCondition('watchedTitles', userId)} and ${buildFilterCondition({family})}
+  `.execute(db);
+  return rows[0]?.count ?? 0;
 }
