@@ -24,14 +24,14 @@ async function fetchNotificationText(titleId: string): Promise<string> {
 
 /** Creates a Notifier that keeps its schedule in memory, so it fires only while the app runs. */
 export function createLocalNotifier(display: NotificationDisplay = inAppDisplay): Notifier {
-  const releaseDates = new Map<string, Day>();
+  const notifications = new Map<string, {releaseDate: Day; text: string}>();
 
   // Polling follows sleep and time zone changes, which one long timeout would miss.
   setInterval(() => {
-    for (const [titleId, releaseDate] of releaseDates) {
+    for (const [titleId, {releaseDate, text}] of notifications) {
       if (isReminderDue(releaseDate, new Date())) {
-        releaseDates.delete(titleId);
-        void fetchNotificationText(titleId).then(display.showNotification);
+        notifications.delete(titleId);
+        display.showNotification(text);
       }
     }
   }, POLL_INTERVAL_MS);
@@ -39,10 +39,10 @@ export function createLocalNotifier(display: NotificationDisplay = inAppDisplay)
   return {
     requestPermission: display.requestPermission,
     schedule: async (titleId, releaseDate) => {
-      releaseDates.set(titleId, releaseDate);
+      notifications.set(titleId, {releaseDate, text: await fetchNotificationText(titleId)});
     },
     cancel: async titleId => {
-      releaseDates.delete(titleId);
+      notifications.delete(titleId);
     },
   };
 }

@@ -30,16 +30,22 @@ async function updateNotifier(notifier: Notifier, reminders: Reminder[]): Promis
   return schedule;
 }
 
+interface SchedulingInput {
+  reminders?: Reminder[];
+  /** False while signed out or while the account's notifications are off. */
+  isEnabled: boolean;
+}
+
 /** Schedules `reminders` on the device and reports the result. The server mails the rest. */
-async function scheduleReminders(reminders: Reminder[]): Promise<void> {
+async function scheduleReminders({reminders = [], isEnabled}: SchedulingInput): Promise<void> {
   const {notifier} = getPlatform();
   if (!notifier) {
     return;
   }
   const hasReminders = reminders.length > 0;
-  const isPermitted = hasReminders && (await notifier.requestPermission());
+  const isPermitted = isEnabled && hasReminders && (await notifier.requestPermission());
   const schedule = await updateNotifier(notifier, isPermitted ? reminders : []);
-  if (hasReminders) {
+  if (hasReminders && useSession.getState().token) {
     await api.put('/reminders/device-schedule', schedule);
   }
 }
@@ -65,10 +71,9 @@ export function useReminderScheduling(): void {
   });
 
   useEffect(() => {
-    if (!isEnabled) {
-      mutate([]);
-    } else if (reminders) {
-      mutate(reminders);
+    const isAwaitingReminders = isEnabled && reminders === undefined;
+    if (!isAwaitingReminders) {
+      mutate({reminders, isEnabled});
     }
   }, [isEnabled, reminders, dataUpdatedAt, mutate]);
 }

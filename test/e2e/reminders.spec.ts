@@ -33,8 +33,7 @@ test(
     await scheduleReport;
     const notification = getVisibleText(page, 'Spring Tide is out today');
 
-    await page.clock.pauseAt('2027-03-14T14:59:55Z');
-    await page.clock.runFor(4000);
+    await page.clock.pauseAt('2027-03-14T14:59:59Z');
     await expect(notification).toBeHidden();
     await page.clock.runFor(2000);
     await expect(notification).toBeVisible();

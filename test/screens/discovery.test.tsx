@@ -1,12 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
-import {createTitleCard} from './support/cards';
+import {createCard} from '../support/libraryDevice';
 import {renderApp} from './support/renderApp';
 
 /** Renders `path` against a server whose only title is named by `getName`. */
 function renderWithTitle(path, getName) {
   renderApp(path, ({url, params}) => {
-    const title = createTitleCard({name: getName(params)});
+    const title = createCard('tt0000001', {name: getName(params)});
     return {
       '/home': {pick: {...title, plot: ''}, rows: []},
       '/browse': {year: 2000, titles: [title], nextCursor: null},

@@ -2,10 +2,10 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {queryClient} from '../../src/services/queryClient';
 import {endSession} from '../../src/services/session';
 import {deviceScheduleStore} from '../../src/store/deviceSchedule';
-import {createTitleCard} from './support/cards';
+import {createCard} from '../support/libraryDevice';
 import {renderApp} from './support/renderApp';
 
-const TITLE = createTitleCard({name: 'Spring Tide', year: 2099, releaseDate: '2099-03-14'});
+const TITLE = createCard('tt0000001', {name: 'Spring Tide', year: 2099, releaseDate: '2099-03-14'});
 const REMINDER = {titleId: TITLE.id, releaseDate: TITLE.releaseDate};
 
 let server;

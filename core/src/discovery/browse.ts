@@ -10,7 +10,7 @@ export const browseParamsSchema = discoveryParamsSchema.extend({
     .min(FIRST_CATALOGUE_YEAR)
     .max(2200)
     .optional()
-    .describe('Defaults to the latest year with a released title that matches.'),
+    .describe('Defaults to the latest year, up to the current one, with a title of the kind.'),
   cursor: cursorParamSchema,
 });
 export type BrowseParams = z.infer<typeof browseParamsSchema>;

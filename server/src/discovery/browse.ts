@@ -5,14 +5,15 @@ import {z} from 'zod';
 import {buildFilterCondition, findTitleCards} from '../catalogue/titleQueries';
 import type {Database} from '../database/connection';
 import {PAGE_SIZE, parseCursor, splitPage} from './paging';
-import {selectReleasedTitles} from './releasedTitles';
 
 const sortKeySchema = z.tuple([z.coerce.number().pipe(z.int32()), titleIdSchema]);
 
-async function findLatestYear(db: Database, params: BrowseParams): Promise<number> {
-  const currentYear = Number.parseInt(params.today, 10);
-  const latest = await selectReleasedTitles(db, {...params, yearTo: currentYear})
+async function findLatestYear(db: Database, {kind, today}: BrowseParams): Promise<number> {
+  const currentYear = Number.parseInt(today, 10);
+  const latest = await db
+    .selectFrom('titles')
     .select('year')
+    .where(buildFilterCondition({kind, yearTo: currentYear}))
     .orderBy('year', 'desc')
     .limit(1)
     .executeTakeFirst();

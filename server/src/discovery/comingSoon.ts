@@ -33,11 +33,17 @@ function compareReleaseDates(first: Release, second: Release): number {
   return `${first.date ?? ''}~` < `${second.date ?? ''}~` ? -1 : 1;
 }
 
-/** Matches today's releases and the titles for which core's isUpcoming is true. */
-function buildComingCondition(today: Day): RawBuilder<SqlBool> {
+/**
+ * Matches today's releases and the titles for which core's isUpcoming is true. A `cursor` replaces
+ * `today` as the lower bound, so that the index scan starts at the cursor.
+ */
+function buildComingCondition(today: Day, cursor?: string): RawBuilder<SqlBool> {
+  const lowerBound = cursor
+    ? sql`(${DATE_KEY}, -popularity, id) > (${sql.join(parseCursor(cursor, sortKeySchema))})`
+    : sql`${DATE_KEY} >= ${today}`;
   const currentYearKey = `${today.slice(0, 'YYYY'.length)}~`;
   const currentMonthKey = `${today.slice(0, 'YYYY-MM'.length)}~`;
-  return sql`(${DATE_KEY} >= ${today} and ${DATE_KEY} not in (${currentYearKey}, ${currentMonthKey}))`;
+  return sql`(${lowerBound} and ${DATE_KEY} not in (${currentYearKey}, ${currentMonthKey}))`;
 }
 
 function toRelease(title: TitleCard): Release {
@@ -48,22 +54,16 @@ export async function findReleasePage(
   db: Database,
   params: ComingSoonParams,
 ): Promise<ReleasePage> {
-  let query = db
+  const rows = await db
     .selectFrom('titles')
     .select(['id', 'popularity', DATE_KEY.as('dateKey')])
+    .where(buildComingCondition(params.today, params.cursor))
     .where(buildFilterCondition(params))
     .orderBy(DATE_KEY)
     .orderBy(sql`-popularity`)
     .orderBy('id')
-    .limit(PAGE_SIZE + 1);
-  if (params.cursor) {
-    const sortKey = parseCursor(params.cursor, sortKeySchema);
-    query = query
-      // PostgreSQL starts the index scan at the greatest plain bound, not at the row comparison.
-      .where(DATE_KEY, '>=', sortKey[0])
-      .where(sql<SqlBool>`(${DATE_KEY}, -popularity, id) > (${sql.join(sortKey)})`);
-  }
-  const rows = await query.where(buildComingCondition(params.today)).execute();
+    .limit(PAGE_SIZE + 1)
+    .execute();
   const {pageRows, nextCursor} = splitPage(rows, row => [row.dateKey, -row.popularity, row.id]);
   const titleIds = pageRows.map(row => row.id);
   return {releases: (await findTitleCards(db, titleIds)).map(toRelease), nextCursor};

@@ -22,7 +22,7 @@ export function selectReleasedTitles(
 
 /**
  * Returns a pseudo-random sample of `query`'s ids that depends only on `seed`. It reads in the
- * indexed order of md5(id), starting at md5(seed) and wrapping around, so it sorts nothing.
+ * indexed order of hashtext(id), starting at hashtext(seed) and wrapping around, so it sorts nothing.
  */
 export async function sampleTitleIds(
   query: TitleIdQuery,
@@ -31,8 +31,8 @@ export async function sampleTitleIds(
 ): Promise<string[]> {
   const readIds = async (operator: '>=' | '<', limit: number): Promise<string[]> => {
     const rows = await query
-      .where(sql`md5(id)`, operator, sql`md5(${seed}::text)`)
-      .orderBy(sql`md5(id)`)
+      .where(sql`hashtext(id)`, operator, sql`hashtext(${seed})`)
+      .orderBy(sql`hashtext(id)`)
       .limit(limit)
       .execute();
     return rows.map(row => row.id);

@@ -5,7 +5,7 @@ import {isAnyOf, TITLE_CARD_COLUMNS} from '../catalogue/titleQueries';
 import type {Database} from '../database/connection';
 import {sampleTitleIds, selectReleasedTitles} from './releasedTitles';
 
-const SAMPLE_SIZE = 20;
+const SAMPLE_SIZE = 5;
 
 /** Draws one released title that matches. Any match can come up, better-known ones more often. */
 export async function drawRandomTitle(

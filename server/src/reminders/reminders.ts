@@ -1,9 +1,7 @@
 import {isUpcoming} from '@foyer/core/catalogue/titleCard';
-import {type Day, hasDayPrecision, type PartialDate, toLocalDay} from '@foyer/core/dates';
+import {type Day, hasDayPrecision, type PartialDate, shiftDay, toUtcDay} from '@foyer/core/dates';
 import type {DeviceSchedule, Reminder} from '@foyer/core/reminders/reminder';
-import {TZDate} from '@date-fns/tz';
 import {sql} from 'kysely';
-import type {User} from '../accounts/tables';
 import {createUnknownTitleError} from '../catalogue/titleLookup';
 import {findTitleCards, resolveTitleIds} from '../catalogue/titleQueries';
 import type {ServerContext} from '../context';
@@ -33,26 +31,27 @@ export async function listPendingReminders(db: Database, userId: string): Promis
 /** Sets a reminder for an unreleased title. A reminder that is already pending is left as it is. */
 export async function setReminder(
   {db, clock}: ServerContext,
-  user: User,
+  userId: string,
   titleId: string,
 ): Promise<void> {
   const [title] = await findTitleCards(db, [await resolveTitleId(db, titleId)]);
   if (!title) {
     throw createUnknownTitleError(titleId);
   }
-  if (!isUpcoming(title, toLocalDay(new TZDate(clock.now(), user.timeZone)))) {
+  // A new account has no time zone yet, so the device's day may be the one before the UTC day.
+  if (!isUpcoming(title, shiftDay(toUtcDay(clock.now()), -1))) {
     throw new ApiError(409, 'already_released', `${title.name} is already out.`);
   }
   // A finished reminder is replaced, so that the new one's mail gets its own Message-ID.
   await db
     .deleteFrom('reminders')
-    .where('userId', '=', user.id)
+    .where('userId', '=', userId)
     .where('titleId', '=', title.id)
     .where('status', '<>', 'pending')
     .execute();
   await db
     .insertInto('reminders')
-    .values({userId: user.id, titleId: title.id})
+    .values({userId, titleId: title.id})
     .onConflict(conflict => conflict.doNothing())
     .execute();
 }

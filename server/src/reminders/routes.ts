@@ -30,7 +30,7 @@ export function registerReminderRoutes(api: Api, context: ServerContext): void {
       },
     },
     async (request, reply) => {
-      await setReminder(context, requireUser(request), request.body.titleId);
+      await setReminder(context, requireUser(request).id, request.body.titleId);
       return reply.code(204).send();
     },
   );

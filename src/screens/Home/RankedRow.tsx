@@ -16,7 +16,7 @@ function formatYearRange(titles: TitleCard[]): string {
   return firstYear === lastYear ? String(lastYear) : `${firstYear}–${lastYear}`;
 }
 
-/** Posters in rank order, each overlapping its large numeral. */
+/** Posters in rank order, each beside its large numeral. */
 export function RankedRow({titles}: {titles: TitleCard[]}): ReactElement {
   const {t} = useTranslation();
   const width = useRowPosterWidth();
@@ -47,5 +47,5 @@ export function RankedRow({titles}: {titles: TitleCard[]}): ReactElement {
 
 const styles = StyleSheet.create({
   item: {flexDirection: 'row', alignItems: 'flex-end'},
-  numeral: {marginRight: -spacing.sm},
+  numeral: {marginRight: -spacing.xxs},
 });

@@ -31,7 +31,7 @@ export function SpinScreen(): ReactElement {
       <PreferencesNote />
       <ScreenScroll>
         <Section>
-          <View aria-live="polite" style={styles.result}>
+          <View style={styles.result}>
             <QueryView query={query} skeleton={skeleton}>
               {title =>
                 title ? (

@@ -38,15 +38,10 @@ test('pages of 40 list each title once when vote counts are tied', async () => {
   expect(new Set(pages.flatMap(page => getNames(page.titles))).size).toBe(120);
 });
 
-test('the default year is the latest with a released title of the kind', async () => {
+test('the default year is the latest with a title of the kind, but not a future one', async () => {
   await storeTestTitles(
     server,
-    assignIds([
-      {year: 2020},
-      {year: 2023},
-      {year: 2025, kind: 'series'},
-      {releaseDate: '2026-06-01'},
-    ]),
+    assignIds([{year: 2020}, {year: 2023}, {year: 2025, kind: 'series'}, {year: 2027}]),
   );
   expect((await fetchPage({})).year).toBe(2023);
 });
