@@ -15,6 +15,8 @@ import {expandToProviders} from './tasks/titleTasks';
 
 /** Well inside the app's timeout of 10 s. */
 const LOOKUP_TIMEOUT_MS = 5000;
+/** A lookup that spent its time in the queue still gets long enough for a healthy provider. */
+const MIN_LOOKUP_MS = 1500;
 const MISS_CACHE_HOURS = 1;
 const MISS_LIMIT: RateLimit = {
   name: 'lookupMiss',
@@ -92,8 +94,9 @@ export async function runUserLookup<T>(
   requesterIp: string,
   lookUp: (client: ProviderClient) => Promise<T>,
 ): Promise<T> {
-  const deadline = performance.now() + LOOKUP_TIMEOUT_MS;
+  const arrivalTime = performance.now();
   await lookupSlots.acquire();
+  const deadline = Math.max(arrivalTime + LOOKUP_TIMEOUT_MS, performance.now() + MIN_LOOKUP_MS);
   try {
     await assertWithinRateLimit(context, MISS_LIMIT, requesterIp);
     const result = await lookUp({context, urgency: 'interactive', isSpeculative: true, deadline});

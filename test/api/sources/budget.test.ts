@@ -70,6 +70,20 @@ test.each([
   expect(providers[provider].requests).toHaveLength(1);
 });
 
+test('one brief outage does not pause a provider, however many requests it failed', async () => {
+  const titles = createTitles(16);
+  const {getTitle, providers} = await startWithProviders({
+    titles,
+    enabled: ['omdb'],
+    timeoutMs: 2000,
+  });
+  providers.omdb.intercept = () => 'timeout';
+  await Promise.all(titles.map(title => getTitle(title.id)));
+  providers.omdb.intercept = () => undefined;
+
+  expect(await getTitle(titles[0].id)).toMatchObject({name: titles[0].name});
+});
+
 test('a backfill leaves quota for a title that a user opens', async () => {
   const {context, providers, getTitle} = await startWithProviders({
     titles: createTitles(20),

@@ -17,6 +17,7 @@ const MAX_WAIT_MS = 30_000;
 
 export interface Lease {
   endpoint: Endpoint;
+  startedAt: Date;
   expiresAt: Date;
 }
 
@@ -55,7 +56,7 @@ function tryAcquireLease(
       })
       .where('endpoint', '=', endpoint)
       .execute();
-    return {endpoint, expiresAt};
+    return {endpoint, startedAt: now, expiresAt};
   });
 }
 
@@ -84,17 +85,19 @@ export async function acquireLease(
 /** Ends a request. An `error` is recorded, and pauses the endpoint if it asks to or keeps recurring. */
 export async function releaseLease(
   {db, clock, logger}: ServerContext,
-  {endpoint, expiresAt}: Lease,
+  {endpoint, startedAt, expiresAt}: Lease,
   error?: ProviderError,
 ): Promise<void> {
   const now = clock.now();
   const update = db.updateTable('providerBudgets').where('endpoint', '=', endpoint);
+  // Requests that were in flight together count as one failure.
+  const isNewFailure = sql`last_error_at is null or last_error_at <= ${startedAt}`;
   const {failureCount} = await update
     .set({
       leases: sql`array_remove(leases, ${expiresAt})`,
       nextRequestAt: sql`greatest(next_request_at, ${now})`,
       pausedUntil: sql`greatest(paused_until, ${addMilliseconds(now, error?.retryAfterMs ?? 0)})`,
-      failureCount: error ? sql`failure_count + 1` : 0,
+      failureCount: error ? sql`failure_count + (${isNewFailure})::integer` : 0,
     })
     .returning('failureCount')
     .executeTakeFirstOrThrow();
