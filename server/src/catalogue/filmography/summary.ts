@@ -4,6 +4,7 @@ import {LRUCache} from 'lru-cache';
 import type {Database} from '../../database/connection';
 import {buildFilterCondition} from '../titleQueries';
 import {
+  buildTrackedCondition,
   COLLABORATOR_ROLES,
   type FilmographyOwner,
   IS_IN_LIBRARY,
