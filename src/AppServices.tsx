@@ -1,6 +1,7 @@
 import {type ReactElement, useEffect} from 'react';
 import {AddToListSheet} from './components/lists/AddToListSheet';
 import {PosterMenu} from './components/tracking/PosterMenu';
+import {ViewingEditor} from './components/tracking/ViewingEditor';
 import {useAccountRefresh} from './hooks/account';
 import {useConnectionMonitor} from './hooks/connection';
 import {useKeyCommands} from './hooks/keyCommands';
@@ -33,6 +34,7 @@ export function AppServices(): ReactElement {
   return (
     <>
       <PosterMenu />
+      <ViewingEditor />
       <AddToListSheet />
     </>
   );

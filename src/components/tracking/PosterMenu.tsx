@@ -11,7 +11,6 @@ import {Text} from '../Text';
 import {Poster} from '../titles/Poster';
 import {TitleRating} from './TitleRating';
 import {FlagTile, WatchedTile} from './TrackingTiles';
-import {ViewingEditor} from './ViewingEditor';
 
 const POSTER_WIDTH = 72;
 
@@ -45,7 +44,7 @@ function QuickActions({title}: {title: TitleCard}): ReactElement {
 }
 
 /** The sheet that a long press on any poster opens. */
-function QuickActionSheet(): ReactElement | null {
+export function PosterMenu(): ReactElement | null {
   const openTitle = usePosterMenu(state => state.title);
   // The last title stays rendered while the sheet animates out.
   const [title, setTitle] = useState(openTitle);
@@ -59,16 +58,6 @@ function QuickActionSheet(): ReactElement | null {
     <Sheet title={title.name} isVisible={openTitle !== null} onDismiss={closeMenu}>
       <QuickActions title={title} />
     </Sheet>
-  );
-}
-
-/** Hosts the tracking sheets that any screen can open. */
-export function PosterMenu(): ReactElement {
-  return (
-    <>
-      <QuickActionSheet />
-      <ViewingEditor />
-    </>
   );
 }
 

@@ -5,7 +5,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {deleteViewing, updateViewing} from '../../services/tracking';
 import {useViewingEditor} from '../../store/viewingEditor';
 import {spacing} from '../../styles/theme';
@@ -14,11 +14,13 @@ import {Sheet} from '../Sheet';
 import {Text} from '../Text';
 import {ViewingFields} from './ViewingFields';
 
+type Confirmation = 'delete' | 'discard';
+
 const closeEditor = (): void => useViewingEditor.setState({isVisible: false});
 
 function ViewingSheet({item, isVisible}: {item: DiaryItem; isVisible: boolean}): ReactElement {
   const {t} = useTranslation();
-  const [confirmation, setConfirmation] = useState<'delete' | 'discard'>();
+  const [confirmation, setConfirmation] = useState<Confirmation>();
   const {watchedOn, rating, note} = item.entry.fields;
   const {
     control,
@@ -41,6 +43,11 @@ function ViewingSheet({item, isVisible}: {item: DiaryItem; isVisible: boolean}):
     updateViewing(item, {...viewing, note: viewing.note || null});
   };
 
+  const requestConfirmation = (action: Confirmation): void => {
+    setConfirmation(action);
+    AccessibilityInfo.announceForAccessibility(t(`library.editor.${action}.question`));
+  };
+
   const handleConfirm = (): void => {
     closeEditor();
     if (confirmation === 'delete') {
@@ -50,7 +57,7 @@ function ViewingSheet({item, isVisible}: {item: DiaryItem; isVisible: boolean}):
 
   const footer = confirmation ? (
     <>
-      <Text role="alert" aria-live="polite" variant="strong" align="center">
+      <Text role="alert" variant="strong" align="center">
         {t(`library.editor.${confirmation}.question`)}
       </Text>
       <View style={styles.buttons}>
@@ -72,7 +79,7 @@ function ViewingSheet({item, isVisible}: {item: DiaryItem; isVisible: boolean}):
       <Button
         variant="danger"
         label={t('library.editor.delete.label')}
-        onPress={() => setConfirmation('delete')}
+        onPress={() => requestConfirmation('delete')}
         style={styles.button}
       />
       <Button
@@ -88,7 +95,7 @@ function ViewingSheet({item, isVisible}: {item: DiaryItem; isVisible: boolean}):
     <Sheet
       title={item.card.name}
       isVisible={isVisible}
-      onDismiss={isDirty ? () => setConfirmation('discard') : closeEditor}
+      onDismiss={isDirty ? () => requestConfirmation('discard') : closeEditor}
       footer={footer}>
       <ViewingFields control={control} initialDay={watchedOn} />
     </Sheet>

@@ -2,7 +2,7 @@ import type {Day} from '@foyer/core/dates';
 import {type DiaryItem, isWatchedIn, listDiaryPeriods, toMonth} from '@foyer/core/library/diary';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {ScreenList} from '../../components/ScreenList';
 import {Text} from '../../components/Text';
@@ -38,6 +38,11 @@ export function DiaryCalendar({items}: {items: DiaryItem[]}): ReactElement {
   const earlierMonth = months.find(candidate => candidate < month);
   const laterMonth = months.filter(candidate => candidate > month).at(-1);
 
+  const showMonth = (newMonth: string): void => {
+    setSelection({month: newMonth});
+    AccessibilityInfo.announceForAccessibility(formatDate(newMonth));
+  };
+
   const calendar = (
     <View style={[styles.calendar, {width}]}>
       <View style={styles.header}>
@@ -45,10 +50,10 @@ export function DiaryCalendar({items}: {items: DiaryItem[]}): ReactElement {
           icon="chevron-left"
           label={t('library.diary.earlierMonth')}
           disabled={!earlierMonth}
-          onPress={() => setSelection({month: earlierMonth ?? month})}
+          onPress={() => showMonth(earlierMonth ?? month)}
         />
         <View style={styles.title}>
-          <Text role="heading" aria-live="polite" variant="heading" align="center">
+          <Text role="heading" variant="heading" align="center">
             {formatDate(month)}
           </Text>
           <Text variant="detail" color="textMuted" align="center">
@@ -59,7 +64,7 @@ export function DiaryCalendar({items}: {items: DiaryItem[]}): ReactElement {
           icon="chevron-right"
           label={t('library.diary.laterMonth')}
           disabled={!laterMonth}
-          onPress={() => setSelection({month: laterMonth ?? month})}
+          onPress={() => showMonth(laterMonth ?? month)}
         />
       </View>
       <MonthGrid
