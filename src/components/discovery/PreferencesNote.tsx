@@ -9,17 +9,15 @@ import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 
-/** Lists the preferences in effect on one line; the line is empty when there are none. */
-export function usePreferencesSummary(): string {
-  const {t} = useTranslation();
-  const {genres, languages, family} = usePreferenceFilters();
-  return joinDetails([family && t('filters.family'), genres.join(', '), languages.join(', ')]);
-}
-
 /** Says which preferences narrow the screen, and links to them. Renders nothing without any. */
 export function PreferencesNote(): ReactElement | null {
   const {t} = useTranslation();
-  const summary = usePreferencesSummary();
+  const {genres, languages, family} = usePreferenceFilters();
+  const summary = joinDetails([
+    family && t('filters.family'),
+    genres.join(', '),
+    languages.join(', '),
+  ]);
   if (!summary) {
     return null;
   }

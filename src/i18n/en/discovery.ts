@@ -2,13 +2,14 @@ export const discovery = {
   preferences: {
     label: 'Your preferences: {{summary}}',
     change: 'Change',
+    noMatchTitle: 'Nothing here fits your preferences',
+    noMatchMessage: 'Widen them in Profile to see more.',
   },
   home: {
     tonightsPick: 'Tonight’s pick',
     groupPick: 'Pick for us',
     emptyTitle: 'Nothing to show yet',
     emptyMessage: 'Titles appear here as the library grows. Pull down to check again.',
-    noMatchMessage: 'No titles fit your preferences. Choose more genres or languages in Profile.',
   },
   rows: {
     bestKnown: {title: 'Best known of {{years}}', rule: 'The latest releases, ranked by votes'},

@@ -2,10 +2,10 @@ import {type TitleKind, titleKindSchema} from '@foyer/core/catalogue/titleCard';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {NoTitlesState} from '../../components/discovery/NoTitlesState';
 import {PreferencesNote} from '../../components/discovery/PreferencesNote';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {MessageState} from '../../components/states/MessageState';
 import {QueryView} from '../../components/states/QueryView';
 import {PosterGrid, PosterGridSkeleton} from '../../components/titles/PosterGrid';
 import {useBrowseQuery} from '../../hooks/browse';
@@ -48,7 +48,7 @@ export function BrowseScreen(): ReactElement {
               paging={query}
               onRefresh={() => query.refetch({throwOnError: true})}
               ListEmptyComponent={
-                <MessageState
+                <NoTitlesState
                   icon="calendar-search"
                   title={t(`discovery.browse.emptyTitle.${kind}`, {year})}
                   message={t('discovery.browse.emptyMessage')}

@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {NoTitlesState} from '../../components/discovery/NoTitlesState';
 import {PreferencesNote} from '../../components/discovery/PreferencesNote';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
@@ -22,7 +23,7 @@ function AllReleases(): ReactElement {
         query={query}
         paging={query}
         emptyState={
-          <MessageState
+          <NoTitlesState
             icon="calendar-blank-outline"
             title={t('discovery.comingSoon.emptyTitle')}
             message={t('discovery.comingSoon.emptyMessage')}

@@ -3,10 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {PreferencesNote, usePreferencesSummary} from '../../components/discovery/PreferencesNote';
+import {NoTitlesState} from '../../components/discovery/NoTitlesState';
+import {PreferencesNote} from '../../components/discovery/PreferencesNote';
 import {Gradient} from '../../components/Gradient';
 import {ScreenScroll} from '../../components/ScreenScroll';
-import {MessageState} from '../../components/states/MessageState';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {QueryView} from '../../components/states/QueryView';
 import {UpNextSection} from '../../components/tracking/UpNextSection';
@@ -21,15 +21,12 @@ const STATUS_BAR_SCRIM = [colors.background, colors.scrim, colors.backgroundClea
 
 function CuratedRows({rows}: Pick<Home, 'rows'>): ReactElement {
   const {t} = useTranslation();
-  const hasPreferences = usePreferencesSummary() !== '';
   if (rows.length === 0) {
     return (
-      <MessageState
+      <NoTitlesState
         icon="movie-open-outline"
         title={t('discovery.home.emptyTitle')}
-        message={t(
-          hasPreferences ? 'discovery.home.noMatchMessage' : 'discovery.home.emptyMessage',
-        )}
+        message={t('discovery.home.emptyMessage')}
       />
     );
   }

@@ -87,7 +87,7 @@ test('the export holds the reminder', async () => {
 test('deleting the account deletes its reminders', async () => {
   await member.api.post('/reminders', {titleId: TITLE_ID});
   await member.api.put('/reminders/device-schedule', {[TITLE_ID]: RELEASE_DATE});
-  await member.api.delete('/me', {data: {confirmation: 'DELETE'}});
+  await member.api.delete('/me');
   expect(await server.db.selectFrom('reminders').selectAll().execute()).toEqual([]);
 });
 
