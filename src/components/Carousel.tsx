@@ -12,6 +12,7 @@ export function Carousel<Item>({
   return (
     <FlatList
       horizontal
+      keyboardShouldPersistTaps="handled"
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
       initialNumToRender={visibleCount}

@@ -26,7 +26,7 @@ function PagingFooter({paging}: {paging: UseInfiniteQueryResult}): ReactElement 
   }
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       color={colors.textMuted}
       style={styles.spinner}
     />

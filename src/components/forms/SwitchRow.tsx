@@ -19,7 +19,7 @@ export function SwitchRow({value, disabled, onChange, ...rowProps}: SwitchRowPro
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.label}
+          accessibilityLabel={rowProps.label}
           value={value}
           disabled={disabled}
           onValueChange={onChange}

@@ -11,7 +11,7 @@ export function ScoreLabel({score}: {score: number | null}): ReactElement | null
     return null;
   }
   return (
-    <View role="img" aria-label={t('common.scoreLabel', {score})} style={styles.score}>
+    <View accessible role="img" aria-label={t('common.scoreLabel', {score})} style={styles.score}>
       <Icon name="star" size={14} color="warning" />
       <Text variant="label">{score.toFixed(1)}</Text>
     </View>
