@@ -1,7 +1,7 @@
 import {join} from 'node:path';
 import {createContext} from '@foyer/server/context';
 import {createApp} from '@foyer/server/http/app';
-import {startWorker} from '@foyer/server/jobs/worker';
+import {runWorker} from '@foyer/server/jobs/worker';
 import {parseSettings} from '@foyer/server/settings';
 import {loadCatalogue} from '../catalogue/loadCatalogue';
 import {createLocalImageReader} from '../catalogue/localImages';
@@ -33,6 +33,8 @@ async function startDevServer(): Promise<void> {
   const standIns = {clock: createAdjustableClock(), mailbox};
   const settings = parseSettings({
     LOG_LEVEL: 'warn',
+    // Every local client and load test shares one address.
+    REQUESTS_PER_MINUTE: '1e9',
     ARTWORK_DIR: join(__dirname, '../../.data/artwork'),
     ...process.env,
     DATABASE_URL: DEV_DATABASE_URL,
@@ -54,12 +56,14 @@ async function startDevServer(): Promise<void> {
   await serveWebAppSource(app);
   // The /dev routes expose sign-in codes, so this server listens on loopback only.
   const url = await app.listen({host: '127.0.0.1', port: settings.PORT});
-  const worker = await startWorker(context);
+  const stopController = new AbortController();
+  const workerStopped = runWorker(context, stopController.signal);
   console.log(`Foyer is running at ${url}\nSign-in codes arrive at ${url}/dev`);
 
   const stopServer = async (): Promise<void> => {
     setTimeout(() => process.exit(), STOP_TIMEOUT_MS);
-    await worker.stop();
+    stopController.abort();
+    await workerStopped;
     process.exit();
   };
   process.once('SIGINT', stopServer).once('SIGTERM', stopServer);

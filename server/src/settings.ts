@@ -7,6 +7,9 @@ const settingsSchema = z.object({
   MAIL_FROM: z.string(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  /** The comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For is trusted. */
+  TRUSTED_PROXIES: z.string().optional(),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(6000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   ARTWORK_DIR: z.string().default('.data/artwork'),
   ARTWORK_MAX_MB: z.coerce.number().positive().default(20_000),

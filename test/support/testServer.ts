@@ -53,6 +53,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     MAIL_FROM: 'Foyer <foyer@example.com>',
     ARTWORK_DIR: artworkDirectory,
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+    REQUESTS_PER_MINUTE: '1e9',
     ...options.environment,
   });
   await ensureDatabase(settings.DATABASE_URL, options.templateUrl);

@@ -1,3 +1,4 @@
+import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import fastify, {
   type FastifyBaseLogger,
@@ -53,7 +54,12 @@ function registerSystemRoutes(api: Api, {pool}: ServerContext): void {
 export async function createApp(context: ServerContext): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
   // No plugin timeout: the search index builds during start-up, for as long as the catalogue needs.
-  const app = fastify({loggerInstance, pluginTimeout: 0, frameworkErrors: handleError});
+  const app = fastify({
+    loggerInstance,
+    pluginTimeout: 0,
+    trustProxy: context.settings.TRUSTED_PROXIES,
+    frameworkErrors: handleError,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
@@ -61,6 +67,13 @@ export async function createApp(context: ServerContext): Promise<FastifyInstance
     throw new ApiError(404, 'not_found', 'There is nothing at this address.');
   });
 
+  await app.register(rateLimit, {
+    global: false,
+    max: context.settings.REQUESTS_PER_MINUTE,
+    timeWindow: '1 minute',
+    errorResponseBuilder: () =>
+      new ApiError(429, 'rate_limited', 'Too many requests. Try again in a minute.'),
+  });
   await app.register(swagger, {
     openapi: {
       info: {title: 'Foyer API', version: '1'},
@@ -70,6 +83,8 @@ export async function createApp(context: ServerContext): Promise<FastifyInstance
   });
   await app.register(
     async api => {
+      // The limit runs before authentication, which costs a database read.
+      api.addHook('onRequest', app.rateLimit());
       enforceAccessLevels(api, context);
       registerSystemRoutes(api, context);
       for (const feature of context.features) {

@@ -1,3 +1,4 @@
+import {once} from 'node:events';
 import {
   Logger as WorkerLogger,
   parseCronItems,
@@ -10,6 +11,7 @@ import type {ServerContext} from '../context';
 import type {JobDefinition} from '../feature';
 
 const JOB_CONCURRENCY = 4;
+const RESTART_DELAY_MS = 2000;
 /** An occurrence that was due within this period, while no server ran, runs at the next start. */
 const SCHEDULE_BACKFILL_MS = 24 * 60 * 60 * 1000;
 
@@ -34,7 +36,7 @@ export function createWorkerOptions(context: ServerContext): RunnerOptions {
   };
 }
 
-export function startWorker(context: ServerContext): Promise<Runner> {
+function startRunner(context: ServerContext): Promise<Runner> {
   const cronItems = listJobs(context).flatMap(({name, schedule}) =>
     schedule
       ? [
@@ -51,4 +53,25 @@ export function startWorker(context: ServerContext): Promise<Runner> {
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
   });
+}
+
+/** Runs jobs until `signal` aborts. A runner stops when PostgreSQL is down, so it is restarted. */
+export async function runWorker(context: ServerContext, signal: AbortSignal): Promise<void> {
+  const {logger, clock} = context;
+  const aborted = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await startRunner(context);
+      runner.events.on('job:success', ({job}) =>
+        logger.info({job: job.task_identifier}, 'Job completed'),
+      );
+      await Promise.race([runner.promise, aborted]);
+      if (signal.aborted) {
+        await runner.stop();
+      }
+    } catch (error) {
+      logger.error({err: error}, 'Job runner failed');
+      await clock.sleep(RESTART_DELAY_MS);
+    }
+  }
 }
