@@ -1,8 +1,11 @@
 import {unescapeFormula} from '@foyer/core/csv';
 import type {EpisodeNumber, ImportRow, RatingScale} from '@foyer/core/imports/report';
-import {MAX_RATING, RATING_STEP} from '@foyer/core/library/records';
+import {MAX_NOTE_LENGTH, MAX_RATING, RATING_STEP} from '@foyer/core/library/records';
 import {CellError} from './errors';
 import {normalizeHeader} from './formats';
+
+/** The decoder substitutes this character for bytes that are not valid UTF-8. */
+export const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const MAX_QUOTED_LENGTH = 40;
 const TRUE_VALUE = /^(true|yes|y|1|x|✓|✔)$/i;
@@ -97,6 +100,14 @@ export function parseText(cell: string, label: string, maxLength: number): strin
     );
   }
   return text;
+}
+
+/** Rejects a garbled note, because a later import would not replace it. */
+export function parseNote(cell: string): string {
+  if (cell.includes(REPLACEMENT_CHARACTER)) {
+    throw new CellError('The note has unreadable characters. Save the file as “CSV UTF-8”.');
+  }
+  return parseText(cell, 'note', MAX_NOTE_LENGTH);
 }
 
 /** Reads S2E5. A bare number, which Simkl writes for anime, is an episode of season 1. */

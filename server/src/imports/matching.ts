@@ -4,9 +4,7 @@ import {sql} from 'kysely';
 import type {ExclusionReason} from '../catalogue/tables';
 import {isAnyOf, resolveTitleIds} from '../catalogue/titleQueries';
 import type {Database} from '../database/connection';
-
-/** The decoder substitutes this character for bytes that are not valid UTF-8. */
-const REPLACEMENT_CHARACTER = '\uFFFD';
+import {REPLACEMENT_CHARACTER} from './cells';
 
 export type MatchFailure = Exclude<UnmatchedRow['reason'], 'invalid_value'>;
 export type MatchedRow = ImportRow & {titleId: string};

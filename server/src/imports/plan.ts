@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {EpisodeNumber, ImportCounts} from '@foyer/core/imports/report';
 import {getRecordKey} from '@foyer/core/library/merge';
 import type {LibraryChange, LibraryRecord, TrackFields, Viewing} from '@foyer/core/library/records';
+import {groupBy, partition} from 'es-toolkit';
 import type {MatchedRow} from './matching';
 
 const TRACK_FLAGS = ['onWatchlist', 'favorite', 'following'] as const;
@@ -141,10 +142,11 @@ function listEpisodesUpTo(episodes: EpisodeNumber[], last: EpisodeNumber): Episo
  * The first rating of a title wins, so a rating of the title itself precedes those of viewings,
  * and the latest viewing precedes earlier ones. Undated viewings come last.
  */
-function compareRowPriority(first: MatchedRow, second: MatchedRow): number {
-  const getSortKey = (row: MatchedRow): string =>
-    row.isWatched ? (row.watchedOn ?? '0000') : '9999';
-  return getSortKey(second).localeCompare(getSortKey(first));
+function sortByPriority(rows: MatchedRow[]): MatchedRow[] {
+  const [viewings, otherRows] = partition(rows, row => row.isWatched === true);
+  const viewingsByDay = groupBy(viewings, row => row.watchedOn ?? '');
+  const daysDescending = Object.keys(viewingsByDay).sort().reverse();
+  return [...otherRows, ...daysDescending.flatMap(day => viewingsByDay[day] ?? [])];
 }
 
 /** Returns the changes that add `rows` to a library of `records`, without overwriting anything. */
@@ -155,7 +157,7 @@ export function planImport(
   now: Date,
 ): ImportPlan {
   const state = createPlanState(records, now.getTime());
-  for (const row of rows.toSorted(compareRowPriority)) {
+  for (const row of sortByPriority(rows)) {
     const changeCount = state.changes.length;
     if (row.episode) {
       planEpisode(state, row, row.episode);

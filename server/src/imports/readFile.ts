@@ -4,7 +4,7 @@ import {assertRowCount, parseCsvTable} from './csvTable';
 import {createUnreadableError} from './errors';
 import {type ParsedRows, readTable, type UserCalendar} from './readTable';
 
-export interface ParsedFile extends ParsedRows {
+interface ParsedFile extends ParsedRows {
   format: ImportFormat;
   ignoredFiles: string[];
   ignoredColumns: string[];

@@ -1,12 +1,13 @@
 import type {Day} from '@foyer/core/dates';
 import type {ImportOptions, ImportRow, UnmatchedRow} from '@foyer/core/imports/report';
-import {MAX_NOTE_LENGTH, viewingSchema} from '@foyer/core/library/records';
+import {viewingSchema} from '@foyer/core/library/records';
 import {
   createCellError,
   parseBoolean,
   parseEpisode,
   parseImdbId,
   parseKind,
+  parseNote,
   parseRating,
   parseText,
   parseYear,
@@ -121,7 +122,7 @@ export function readRow(record: CsvRecord, context: TableContext): ImportRow | U
     year: readCell('year', parseYear),
     kind: cells.season ? 'episode' : readCell('kind', parseKind),
     rating: readCell('rating', cell => parseRating(cell, context.options.ratingScale)),
-    note: readCell('note', cell => parseText(cell, 'note', MAX_NOTE_LENGTH)),
+    note: readCell('note', parseNote),
     lastEpisode: readCell('lastEpisode', parseEpisode),
     ...readTracking(record, readCell, context),
   };

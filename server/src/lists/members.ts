@@ -6,7 +6,7 @@ import {generateJoinCode} from '../http/joinCodes';
 import {editList, type Membership} from './permissions';
 import {findListMembers} from './queries';
 
-export const MAX_LISTS_PER_USER = 200;
+const MAX_LISTS_PER_USER = 200;
 const MAX_MEMBERS_PER_LIST = 100;
 
 export function createInviteNotFoundError(): ApiError {

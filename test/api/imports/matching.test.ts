@@ -63,6 +63,13 @@ describe('a file in an older encoding', () => {
     expect(library.ratings).toEqual({'Amélie (2001)': 4, 'Her (2013)': 3});
   });
 
+  test('an unreadable note is reported instead of being stored garbled', async () => {
+    const {report} = await importFile(
+      Buffer.from('imdbID,WatchedDate,Note\ntt0211915,2020-01-01,Très bien', 'latin1'),
+    );
+    expect(report.unmatched).toMatchObject([{message: expect.stringContaining('CSV UTF-8')}]);
+  });
+
   test('a row with only an unreadable name says so', async () => {
     expect((await importFile(encodeRows([',Amélie,2001,4']))).reasons).toEqual(['unreadable_name']);
   });
