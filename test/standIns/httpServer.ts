@@ -15,7 +15,7 @@ export const FAULTS = [
   'emptyBody',
   'emptyObject',
 ] as const;
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 export interface Reply {
   status?: number;
@@ -28,7 +28,7 @@ export interface Reply {
 
 export type RequestHandler = (url: URL, headers: IncomingHttpHeaders) => Reply;
 
-export interface RateLimits {
+interface RateLimits {
   maxRequests: number;
   windowMs: number;
   maxConcurrency: number;

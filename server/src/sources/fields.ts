@@ -5,8 +5,6 @@ import {z} from 'zod';
 
 const MAX_INTEGER = 2 ** 31 - 1;
 
-export const REGION_NAMES = new Intl.DisplayNames('en', {type: 'region', fallback: 'none'});
-
 /** Turns a provider's text, which may hold markup and control characters, into plain text. */
 export function cleanText(text: string): string {
   return decode(

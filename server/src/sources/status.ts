@@ -32,7 +32,7 @@ const PAGE_FIELDS: (keyof TitleReading)[] = [
   'episodes',
 ];
 
-export interface QueueBacklog {
+interface QueueBacklog {
   queue: QueueName;
   fetchedCount: number;
   /** Scheduled tasks that have never completed. */

@@ -257,5 +257,5 @@ test('the status reports titles, coverage, the backlog and each budget', async (
   expect(status).toMatch(/trailers +70\.0% \(7 of 10\)/);
   expect(status).toMatch(/simkl +7 fetched, 3 waiting/);
   expect(status).toMatch(/simkl +7 of today's quota of 10 used/);
-  expect(status).toMatch(/omdb .*paused until .*OMDB_API_KEY was refused/);
+  expect(status).toMatch(/omdb .*paused until .*refused with HTTP 401/);
 });

@@ -1,17 +1,10 @@
-import {millisecondsInHour} from 'date-fns/constants';
 import {z} from 'zod';
 import {findExclusionReason, mergeReadings} from '../../catalogue/merge/mergeReadings';
 import type {TitleReading} from '../../catalogue/reading';
 import {createSequentialAdapter, type TitleRequest, type TitleResult} from '../adapter';
 import {recordMiss} from '../requests/budget';
-import {
-  parseJsonReply,
-  type ProviderClient,
-  type ProviderReply,
-  REFUSED_KEY_PAUSE_MS,
-  sendRequest,
-} from '../requests/client';
-import {catchProviderError, ProviderError} from '../requests/errors';
+import {parseJsonReply, type ProviderClient, sendRequest} from '../requests/client';
+import {catchProviderError} from '../requests/errors';
 import {omdbSeasonSchema, omdbTitleSchema, parseOmdbTitle} from './parse';
 
 /** Bounds the quota that one series can use. */
@@ -24,15 +17,6 @@ const notFoundSchema = z
   })
   .transform(() => undefined);
 
-function assertAccepted({status, body}: ProviderReply): void {
-  if (body.includes('"Request limit reached!"')) {
-    throw new ProviderError('Daily request limit reached', millisecondsInHour);
-  }
-  if (status === 401) {
-    throw new ProviderError('OMDB_API_KEY was refused', REFUSED_KEY_PAUSE_MS);
-  }
-}
-
 /** Resolves to undefined if OMDb has no such record. */
 function requestOmdb<T>(
   client: ProviderClient,
@@ -43,10 +27,7 @@ function requestOmdb<T>(
   return sendRequest(client, {
     endpoint: 'omdb',
     url: `${OMDB_URL}?${new URLSearchParams({...parameters, apikey: OMDB_API_KEY})}`,
-    parseReply: reply => {
-      assertAccepted(reply);
-      return parseJsonReply(reply, z.union([schema, notFoundSchema]));
-    },
+    parseReply: reply => parseJsonReply(reply, z.union([schema, notFoundSchema])),
   });
 }
 

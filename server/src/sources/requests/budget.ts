@@ -15,7 +15,7 @@ import {
 
 const MAX_WAIT_MS = 30_000;
 
-export interface Lease {
+interface Lease {
   endpoint: Endpoint;
   startedAt: Date;
   expiresAt: Date;

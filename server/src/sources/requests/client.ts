@@ -1,4 +1,4 @@
-import {millisecondsInMinute, millisecondsInSecond} from 'date-fns/constants';
+import {millisecondsInHour, millisecondsInMinute, millisecondsInSecond} from 'date-fns/constants';
 import type {z} from 'zod';
 import type {ServerContext} from '../../context';
 import type {Endpoint} from '../tables';
@@ -8,7 +8,9 @@ import {getLimits, type Urgency} from './limits';
 
 export const APP_NAME = 'foyer';
 export const APP_VERSION = '1.0';
-export const REFUSED_KEY_PAUSE_MS = 15 * millisecondsInMinute;
+
+const REFUSED_KEY_STATUSES = [401, 403, 412];
+const REFUSED_KEY_PAUSE_MS = 15 * millisecondsInMinute;
 
 /** On whose behalf requests are sent. */
 export interface ProviderClient {
@@ -56,6 +58,21 @@ export function parseJsonReply<T>({status, body}: ProviderReply, schema: z.ZodTy
   }
 }
 
+/** Throws, with the pause that it calls for, if the provider refused the request. */
+function assertAccepted({status, headers, body}: ProviderReply, now: Date): void {
+  const retryAfterMs = parseRetryAfterMs(headers, now);
+  if (retryAfterMs || status === 429) {
+    throw new ProviderError(`Throttled with HTTP ${status}`, retryAfterMs ?? millisecondsInSecond);
+  }
+  // OMDb answers a spent quota and an invalid key with the same status.
+  if (status === 401 && body.includes('Request limit reached')) {
+    throw new ProviderError('Daily request limit reached', millisecondsInHour);
+  }
+  if (REFUSED_KEY_STATUSES.includes(status)) {
+    throw new ProviderError(`Key or contact refused with HTTP ${status}`, REFUSED_KEY_PAUSE_MS);
+  }
+}
+
 async function fetchReply(
   {context, deadline = Infinity}: ProviderClient,
   request: ProviderRequest<unknown>,
@@ -84,13 +101,7 @@ export async function sendRequest<T>(
   const lease = await acquireLease(client, request.endpoint, request.isMetered ?? true);
   try {
     const reply = await fetchReply(client, request);
-    const retryAfterMs = parseRetryAfterMs(reply.headers, context.clock.now());
-    if (retryAfterMs || reply.status === 429) {
-      throw new ProviderError(
-        `Throttled with HTTP ${reply.status}`,
-        retryAfterMs ?? millisecondsInSecond,
-      );
-    }
+    assertAccepted(reply, context.clock.now());
     const result = request.parseReply(reply);
     await releaseLease(context, lease);
     return result;

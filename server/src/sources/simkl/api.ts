@@ -7,7 +7,6 @@ import {
   type ProviderClient,
   type ProviderReply,
   type ProviderRequest,
-  REFUSED_KEY_PAUSE_MS,
   sendRequest,
 } from '../requests/client';
 import {ProviderError} from '../requests/errors';
@@ -23,20 +22,7 @@ function requestSimkl<T>(
   url.searchParams.set('client_id', client.context.settings.SIMKL_CLIENT_ID ?? '');
   url.searchParams.set('app-name', APP_NAME);
   url.searchParams.set('app-version', APP_VERSION);
-  return sendRequest(client, {
-    ...request,
-    endpoint: 'simkl',
-    url: url.href,
-    parseReply: reply => {
-      if ([401, 403, 412].includes(reply.status)) {
-        throw new ProviderError(
-          `SIMKL_CLIENT_ID was refused with HTTP ${reply.status}`,
-          REFUSED_KEY_PAUSE_MS,
-        );
-      }
-      return request.parseReply(reply);
-    },
-  });
+  return sendRequest(client, {...request, endpoint: 'simkl', url: url.href});
 }
 
 /** Resolves to undefined for an unknown record, which Simkl answers with 404 or with `[]`. */

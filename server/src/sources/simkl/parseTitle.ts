@@ -9,14 +9,7 @@ import {isValid} from 'date-fns/isValid';
 import {compact} from 'es-toolkit';
 import {z} from 'zod';
 import type {EpisodeReading, TitleReading} from '../../catalogue/reading';
-import {
-  allowUnknown,
-  countSchema,
-  createTrailer,
-  getYear,
-  REGION_NAMES,
-  textSchema,
-} from '../fields';
+import {allowUnknown, countSchema, createTrailer, getYear, textSchema} from '../fields';
 import {imagePathSchema, simklRatingSchema} from './parseEpisodes';
 
 const PREMIERE_RELEASE_TYPE = 1;
@@ -25,7 +18,6 @@ const SERIES_STATUSES: Record<string, SeriesStatus> = {
   airing: 'airing',
   ended: 'ended',
 };
-const LANGUAGE_NAMES = new Intl.DisplayNames('en', {type: 'language', fallback: 'none'});
 
 const optionalText = allowUnknown(textSchema);
 const idsSchema = z.record(
@@ -57,13 +49,8 @@ export const simklTitleSchema = z.object({
   runtime: allowUnknown(countSchema),
   overview: optionalText,
   genres: z.array(textSchema).catch([]),
-  original_language: allowUnknown(z.string().regex(/^[a-z]{2}$/i)),
-  country: allowUnknown(
-    z
-      .string()
-      .regex(/^[a-z]{2}$/i)
-      .toUpperCase(),
-  ),
+  original_language: optionalText,
+  country: optionalText,
   certification: optionalText,
   poster: imagePathSchema,
   fanart: imagePathSchema,
@@ -164,8 +151,8 @@ export function parseSimklTitle(title: SimklTitle, episodes?: EpisodeReading[]):
     runtimeMin: title.runtime,
     plot: title.overview,
     genres: title.genres,
-    languages: compact([title.original_language && LANGUAGE_NAMES.of(title.original_language)]),
-    countries: compact([title.country && REGION_NAMES.of(title.country)]),
+    languages: compact([title.original_language]),
+    countries: compact([title.country]),
     ageRating: title.certification,
     poster: title.poster ? {source: 'simklPoster', path: title.poster} : undefined,
     backdrop: title.fanart ? {source: 'simklFanart', path: title.fanart} : undefined,

@@ -36,7 +36,7 @@ export interface TaskOutcome {
   error?: ProviderError;
 }
 
-export interface TaskFilter {
+interface TaskFilter {
   queue: QueueName;
   isOpened: boolean;
   requiresRemoteId: boolean;

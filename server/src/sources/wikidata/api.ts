@@ -7,7 +7,6 @@ import {
   type ProviderClient,
   type ProviderReply,
   type ProviderRequest,
-  REFUSED_KEY_PAUSE_MS,
   sendRequest,
 } from '../requests/client';
 import {ProviderError} from '../requests/errors';
@@ -48,12 +47,6 @@ function requestWikidata<T>(client: ProviderClient, request: ProviderRequest<T>)
   return sendRequest(client, {
     ...request,
     headers: {...request.headers, 'User-Agent': userAgent},
-    parseReply: reply => {
-      if (reply.status === 403) {
-        throw new ProviderError('Access was refused; check WIKIDATA_CONTACT', REFUSED_KEY_PAUSE_MS);
-      }
-      return request.parseReply(reply);
-    },
   });
 }
 

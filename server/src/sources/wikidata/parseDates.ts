@@ -1,6 +1,7 @@
 import type {PartialDate} from '@foyer/core/dates';
+import {normalizeCountry} from '../../catalogue/merge/vocabulary';
 import type {TitleReading} from '../../catalogue/reading';
-import {getYear, REGION_NAMES} from '../fields';
+import {getYear} from '../fields';
 import {PROPERTIES} from './identifiers';
 import {
   dateSchema,
@@ -15,21 +16,16 @@ import {
 import type {Labels} from './references';
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-
-/** The names of ISO 3166 regions, and Wikidata's labels where they differ. */
 const TERRITORY_NAMES = new Set([
-  ...LETTERS.flatMap(first => LETTERS.flatMap(second => REGION_NAMES.of(first + second) ?? [])),
-  'United States of America',
-  "People's Republic of China",
-  'Hong Kong',
-  'Czech Republic',
-  'Czechoslovakia',
-  'Turkey',
-  'Soviet Union',
+  ...LETTERS.flatMap(first => LETTERS.flatMap(second => normalizeCountry(first + second) ?? [])),
   'West Germany',
   'North America',
   'worldwide',
 ]);
+
+function isTerritory(placeName: string): boolean {
+  return TERRITORY_NAMES.has(normalizeCountry(placeName) ?? '');
+}
 
 /** Ignores a year or a month that contains a more precise date. */
 export function findEarliestDate(dates: PartialDate[]): PartialDate | undefined {
@@ -41,10 +37,7 @@ function listPublicReleaseDates(item: Item, labels: Labels): PartialDate[] {
   return getClaims(item, PROPERTIES.publicationDate)
     .filter(claim => {
       const placeIds = getQualifiers(claim, PROPERTIES.publicationPlace, itemIdSchema);
-      return (
-        placeIds.length === 0 ||
-        placeIds.some(id => TERRITORY_NAMES.has(labels.get(id)?.name ?? ''))
-      );
+      return placeIds.length === 0 || placeIds.some(id => isTerritory(labels.get(id)?.name ?? ''));
     })
     .flatMap(claim => getClaimValue(claim, dateSchema) ?? []);
 }
