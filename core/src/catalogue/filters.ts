@@ -18,10 +18,17 @@ const yearSchema = z.coerce.number().int().min(1880).max(2200);
 export const decadeSchema = yearSchema.multipleOf(10);
 const minutesSchema = z.coerce.number().int().min(0).max(MAX_MINUTES);
 
-function createListParamSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
-  return z.preprocess(
-    value => (typeof value === 'string' ? [value] : value),
+function createListParamSchema<Item extends string>(
+  itemSchema: z.ZodType<Item, string>,
+): z.ZodType<Item[]> {
+  // A codec, unlike a transform, also works in a reply's schema.
+  return z.codec(
+    z.union([z.string(), z.array(z.string())]),
     z.array(itemSchema).max(MAX_LIST_LENGTH),
+    {
+      decode: value => (typeof value === 'string' ? [value] : value),
+      encode: items => items,
+    },
   );
 }
 

@@ -40,12 +40,11 @@ export type EntityCard = z.infer<typeof entityCardSchema>;
 
 export const searchResultsSchema = z.object({
   titles: z.array(titleCardSchema),
-  people: z.array(entityCardSchema).describe('Empty unless `mode` is `name`.'),
-  studios: z.array(entityCardSchema).describe('Empty unless `mode` is `name`.'),
-  hasMore: z.object({titles: z.boolean(), people: z.boolean(), studios: z.boolean()}),
+  people: z.array(entityCardSchema).describe('Only on the first page of a search by name.'),
+  studios: z.array(entityCardSchema).describe('Only on the first page of a search by name.'),
+  hasMore: z.boolean().describe('Whether there is a further page of titles.'),
 });
 export type SearchResults = z.infer<typeof searchResultsSchema>;
-export type ResultGroup = keyof SearchResults['hasMore'];
 
 const factValueSchema = z.object({
   value: z.string().describe('The `q` that searches for it.'),

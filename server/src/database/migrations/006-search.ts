@@ -1,7 +1,17 @@
 import {type Kysely, sql} from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  await sql`create index titles_popularity on titles (popularity desc, id)`.execute(db);
+  await sql`
+    create index titles_popularity on titles (popularity desc, id);
+
+    -- Lowercases a name and removes its accents, spaces and punctuation.
+    create function fold_name(name text) returns text language sql immutable parallel safe
+    return regexp_replace(lower(normalize(name, NFKD)), '[ -/:-@’\\u0300-\\u036f]+', '', 'g');
+
+    create index entities_name on entities (kind, fold_name(name) collate "C");
+    create index entities_last_word on entities
+      (kind, fold_name(split_part(name, ' ', -1)) collate "C");
+  `.execute(db);
 
   // 250 ids stay below the 8,000-byte limit of a notification's payload.
   await sql`
