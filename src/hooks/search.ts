@@ -1,12 +1,40 @@
 import type {TitleFilters} from '@foyer/core/catalogue/filters';
 import type {TitleCard} from '@foyer/core/catalogue/titleCard';
-import type {SearchResults} from '@foyer/core/search/search';
-import {keepPreviousData, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {type FilterValues, toTitleFilters} from '@foyer/core/search/filterValues';
+import type {LinkTarget} from '@foyer/core/search/links';
+import type {
+  Fact,
+  FactValue,
+  FactValues,
+  SearchMode,
+  SearchResults,
+} from '@foyer/core/search/search';
+import {
+  hashKey,
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {useDebounce} from 'use-debounce';
 import {fetchJson} from '../services/api';
+import {useCurrentMinute} from './clock';
 import {usePreferences} from './preferences';
 
 const TYPING_DEBOUNCE_MS = 120;
+
+/** A search as the user has set it up. */
+export interface SearchValues {
+  mode: SearchMode;
+  query: string;
+  /** Shown in place of `query`, for a franchise id. */
+  label?: string | null;
+  filters: FilterValues;
+}
+
+export type SearchQuery = UseInfiniteQueryResult<InfiniteData<SearchResults>>;
 
 export function useDebouncedText(text: string): string {
   return useDebounce(text.trim(), TYPING_DEBOUNCE_MS)[0];
@@ -16,6 +44,22 @@ function useFamilyFilter(): Pick<TitleFilters, 'family'> {
   return usePreferences().familyMode ? {family: true} : {};
 }
 
+export function useSearchQuery({mode, query, filters}: SearchValues, enabled = true): SearchQuery {
+  const params = {mode, ...toTitleFilters(filters, useCurrentMinute()), ...useFamilyFilter()};
+  const optionsKey = hashKey([mode, filters, params.family]);
+  return useInfiniteQuery({
+    queryKey: ['search', optionsKey, query, params.endsWithinMin],
+    queryFn: ({pageParam, signal}) =>
+      fetchJson<SearchResults>('/search', {...params, q: query, page: pageParam}, signal),
+    initialPageParam: 1,
+    getNextPageParam: (lastPage, pages) => (lastPage.hasMore ? pages.length + 1 : undefined),
+    // Results stay up while the user types, but never under filters that they may not pass.
+    placeholderData: (data, previousQuery) =>
+      enabled && previousQuery?.queryKey[1] === optionsKey ? data : undefined,
+    enabled,
+  });
+}
+
 /** The first page of titles named like `text`; the best known titles while `text` is empty. */
 export function useTitleSearch(text: string): UseQueryResult<TitleCard[]> {
   const params = {q: useDebouncedText(text), ...useFamilyFilter()};
@@ -23,5 +67,22 @@ export function useTitleSearch(text: string): UseQueryResult<TitleCard[]> {
     queryKey: ['titleSearch', params],
     queryFn: async ({signal}) => (await fetchJson<SearchResults>('/search', params, signal)).titles,
     placeholderData: keepPreviousData,
+  });
+}
+
+export function useFactValuesQuery(fact: Fact, text: string): UseQueryResult<FactValue[]> {
+  const params = {q: useDebouncedText(text)};
+  return useQuery({
+    queryKey: ['factValues', fact, params],
+    queryFn: async ({signal}) =>
+      (await fetchJson<FactValues>(`/facts/${fact}`, params, signal)).values,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useLinkQuery(text: string): UseQueryResult<LinkTarget> {
+  return useQuery({
+    queryKey: ['link', text],
+    queryFn: ({signal}) => fetchJson<LinkTarget>('/resolve', {text}, signal),
   });
 }

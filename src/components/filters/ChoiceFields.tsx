@@ -1,5 +1,6 @@
 import {FIRST_CATALOGUE_YEAR, titleKindSchema} from '@foyer/core/catalogue/titleCard';
 import {AGE_RATINGS, COMMON_LANGUAGES, GENRES} from '@foyer/core/catalogue/vocabulary';
+import {listCatalogueDecades, listCatalogueYears} from '@foyer/core/discovery/years';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -53,11 +54,8 @@ function ChipsField<Item extends string>({
 export function ChoiceFields({values, onChange}: FilterFieldProps): ReactElement {
   const {t} = useTranslation();
   const lastYear = useCurrentMinute().getFullYear() + FUTURE_YEAR_COUNT;
-  const years = Array.from(
-    {length: lastYear - FIRST_CATALOGUE_YEAR + 1},
-    (_, index) => lastYear - index,
-  );
-  const decades = years.filter(year => year % 10 === 0);
+  const years = listCatalogueYears(lastYear);
+  const decades = listCatalogueDecades(lastYear);
   const {yearFrom = FIRST_CATALOGUE_YEAR, yearTo = lastYear} = values;
 
   function createOptions<Value>(

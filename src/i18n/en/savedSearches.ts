@@ -1,1 +1,17 @@
-export const savedSearches = {} as const;
+export const savedSearches = {
+  title: 'Saved searches',
+  singularTitle: 'Saved search',
+  save: 'Save search',
+  saved: 'Search saved. New matches will show in Library.',
+  savedWithoutEndsBy: 'Search saved, without Ends by. New matches will show in Library.',
+  newMatch: 'New',
+  newMatchCount: '{{count}} new',
+  delete: 'Delete',
+  deleteNamed: 'Delete {{name}}',
+  deleteTitle: 'Delete this search?',
+  deleteMessage: 'Foyer will stop looking for new matches for “{{name}}”.',
+  emptyTitle: 'No saved searches yet',
+  explanation: 'Save a search and Foyer checks it every day for new matches.',
+  openSearch: 'Go to Search',
+  signInTitle: 'Sign in to save searches',
+} as const;
