@@ -1,3 +1,4 @@
+import {execFileSync} from 'node:child_process';
 import {readFileSync} from 'node:fs';
 import {setTimeout} from 'node:timers/promises';
 import {Client} from 'pg';
@@ -128,6 +129,22 @@ describe('a running server', () => {
   test('ignores X-Forwarded-For when no proxy is trusted', async () => {
     const server = await startServer({REQUESTS_PER_MINUTE: '1'});
     expect(await listHealthStatuses(server, ['192.0.2.1', '192.0.2.2'])).toEqual([200, 429]);
+  });
+
+  test('serves an existing session from a restored backup', async () => {
+    const {token} = await signIn(await startServer(), 'a@example.com');
+    const restoredUrl = createTestDatabaseUrl();
+    await ensureDatabase(restoredUrl);
+    try {
+      const backup = execFileSync('pg_dump', ['--format=custom', databaseUrl]);
+      execFileSync('pg_restore', ['--no-owner', '--exit-on-error', '--dbname', restoredUrl], {
+        input: backup,
+      });
+      const {url} = await startServer({DATABASE_URL: restoredUrl});
+      expect((await createApiClient(url, token).get('/me')).data.email).toBe('a@example.com');
+    } finally {
+      await dropDatabase(restoredUrl);
+    }
   });
 
   test('finishes a request in progress on SIGTERM', async () => {
