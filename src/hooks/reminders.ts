@@ -11,7 +11,8 @@ const REMINDERS_QUERY_KEY = ['reminders'];
 export function useRemindersQuery(): UseQueryResult<Reminder[]> {
   return useQuery({
     queryKey: REMINDERS_QUERY_KEY,
-    queryFn: async () => (await fetchJson<ReminderList>('/reminders')).reminders,
+    queryFn: async ({signal}) =>
+      (await fetchJson<ReminderList>('/reminders', {}, signal)).reminders,
     enabled: useSession(state => state.token !== null),
     persister: persistQuery,
   });
@@ -20,5 +21,7 @@ export function useRemindersQuery(): UseQueryResult<Reminder[]> {
 export async function saveReminder(titleId: string, isSet: boolean): Promise<void> {
   await (isSet ? api.post('/reminders', {titleId}) : api.delete(`/reminders/${titleId}`));
   void queryClient.invalidateQueries({queryKey: FOR_YOU_QUERY_KEY});
+  // Invalidation alone would reuse a first fetch that began before this change.
+  await queryClient.cancelQueries({queryKey: REMINDERS_QUERY_KEY});
   await queryClient.invalidateQueries({queryKey: REMINDERS_QUERY_KEY});
 }

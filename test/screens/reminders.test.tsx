@@ -38,7 +38,7 @@ function respond({method, url, data}) {
     case 'get /coming-soon':
       return {releases: [{date: TITLE.releaseDate, title: TITLE}], nextCursor: null};
     case 'get /reminders':
-      return {reminders: server.reminders};
+      return server.isListDelayed ? new Promise(() => {}) : {reminders: server.reminders};
     case 'post /reminders':
       server.reminders = [REMINDER];
       return null;
@@ -143,6 +143,15 @@ describe('Remind me', () => {
     renderAsMember();
     await pressBell();
     expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  });
+
+  test('shows a reminder that was set while the list was first loading', async () => {
+    server.isListDelayed = true;
+    renderAsMember();
+    await screen.findByRole('switch');
+    server.isListDelayed = false;
+    await pressBell();
+    expect(await screen.findByRole('switch', {checked: true})).toBeOnTheScreen();
   });
 
   test('leaves the reminder to the mail when the app has no Notifier', async () => {
