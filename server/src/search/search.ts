@@ -1,6 +1,9 @@
+import type {TitleCard} from '@foyer/core/catalogue/titleCard';
 import {MAX_PAGE, type Search, type SearchResults} from '@foyer/core/search/search';
+import {snakeCase, sortBy} from 'es-toolkit';
 import {sql} from 'kysely';
-import {buildFilterCondition, findTitleCards} from '../catalogue/titleQueries';
+import type {Pool} from 'pg';
+import {buildFilterCondition, TITLE_CARD_COLUMNS} from '../catalogue/titleQueries';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import type {CatalogueIndex} from './catalogueIndex';
@@ -14,6 +17,29 @@ export const TITLE_PAGE_SIZE = 20;
 const FRANCHISE_ORDER = sql`
   case when bool_and(franchise_order is not null) over () then franchise_order end,
   year, release_date`;
+
+const CARD_FIELDS = TITLE_CARD_COLUMNS.map(column => column.replace('titles.', ''));
+const CARD_QUERY = `
+  select ${CARD_FIELDS.map(field => `${snakeCase(field)} as "${field}"`).join(', ')}
+  from titles where id = any($1)`;
+
+/** Runs on every keystroke, so it is a prepared statement. */
+async function readTitleCards(pool: Pool, titleIds: string[]): Promise<TitleCard[]> {
+  const {rows} = await pool.query<TitleCard>({
+    name: 'readTitleCards',
+    text: CARD_QUERY,
+    values: [titleIds],
+  });
+  return sortBy(rows, [card => titleIds.indexOf(card.id)]);
+}
+
+/** The index ignores articles, accents and punctuation, but a user who types them means them. */
+function promoteVerbatimNames(titles: TitleCard[], {mode, query}: Search): TitleCard[] {
+  const isSpelledOut = mode === 'name' && /^(the|an?) |[^a-z0-9 ]/i.test(query);
+  return isSpelledOut
+    ? sortBy(titles, [title => (title.name.toLowerCase() === query.toLowerCase() ? 0 : 1)])
+    : titles;
+}
 
 async function listTitleIds(db: Database, search: Search, limit: number): Promise<string[]> {
   const titles = await db
@@ -60,10 +86,14 @@ export async function findResultPage(
   const end = page * TITLE_PAGE_SIZE;
   const titleIds = await findTitleIds(db, index, search, end + 1);
   const [titles, entities] = await Promise.all([
-    findTitleCards(db, titleIds.slice(end - TITLE_PAGE_SIZE, end), search.filters),
+    readTitleCards(pool, titleIds.slice(end - TITLE_PAGE_SIZE, end)),
     search.mode === 'name' && page === 1
       ? findEntities(pool, index, search.query)
       : {people: [], studios: []},
   ]);
-  return {titles, ...entities, hasMore: titleIds.length > end && page < MAX_PAGE};
+  return {
+    titles: promoteVerbatimNames(titles, search),
+    ...entities,
+    hasMore: titleIds.length > end && page < MAX_PAGE,
+  };
 }

@@ -21,6 +21,9 @@ beforeAll(async () => {
     {name: 'Harry Potter and the Goblet of Fire', franchise: {id: 'Q1', order: 4}, votes: 700_000},
     {name: 'Lethal Weapon', votes: 280_000},
     {name: 'Weapon', votes: 8},
+    {name: 'Matrix', votes: 300},
+    {name: 'The Gladiator', votes: 8},
+    {name: 'Gladiator!', votes: 8},
     {name: '千と千尋の神隠し', votes: 800_000},
     {name: 'Unreleased', credits: [createCredit('Q3', 'Zoë O’Hara-Reeves')]},
     {
@@ -54,6 +57,8 @@ test.each([
   ['matrix', 'The Matrix'],
   ['the matirx', 'The Matrix'],
   ['Weapon', 'Weapon'],
+  ['the gladiator', 'The Gladiator'],
+  ['gladiator!', 'Gladiator!'],
   ['千と', '千と千尋の神隠し'],
 ])('%j finds %j first', async (q, expectedName) => {
   expect((await searchNames(server, {q}))[0]).toBe(expectedName);

@@ -1,6 +1,8 @@
 import {mergeTitleIds, storeEntities} from '@foyer/server/catalogue/store';
+import {ET, getItemId} from '../../standIns/titles';
 import {startTestServer} from '../../support/testServer';
 import {storeTestTitles} from '../../support/titles';
+import {startWithProviders} from '../sources/support';
 
 let server;
 const pastedPageHandler = jest.fn(() => 'ok');
@@ -75,6 +77,15 @@ test('a link that fits two namesakes offers a search', async () => {
     searchText: 'sam lee',
   });
 });
+
+test.each([ET.id, `https://www.wikidata.org/wiki/${getItemId(ET)}`])(
+  '%s is asked of the providers when it is not stored',
+  async text => {
+    const {guest} = await startWithProviders({titles: [ET]});
+    const {data} = await guest.get('/resolve', {params: {text}});
+    expect(data).toEqual({kind: 'title', id: ET.id});
+  },
+);
 
 test('a pasted address is never fetched', async () => {
   expect((await resolveText(`${server.url}/pasted-page`)).code).toBe('unknown_site');

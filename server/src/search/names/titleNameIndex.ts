@@ -7,8 +7,8 @@ import {NameIndex, rankNameMatches, TYPO_PENALTY} from './nameIndex';
 import {createNormalizedKey, normalizeNumeral, splitName} from './nameWords';
 
 // Scores are on the scale of log10(votes): 1 is worth ten times the votes.
-const WHOLE_NAME_SCORE = 4;
-const EXACT_SPELLING_BONUS = 3;
+const WHOLE_NAME_SCORE = 4.5;
+const EXACT_SPELLING_BONUS = 2;
 const NAME_PREFIX_SCORE = 0.7;
 const CORRECTED_NAME_SCORE = 2.5;
 const GENRE_SCORE = 0.5;

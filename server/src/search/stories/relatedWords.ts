@@ -1,6 +1,6 @@
 import {LRUCache} from 'lru-cache';
 import {listStems} from './storyWords';
-import {findSenses, readSynset, type Sense} from './wordnet';
+import {findSenses, readDefinition, readLemmas, readPointers, type Sense} from './wordnet';
 
 const MAX_SENSES = 3;
 const MIN_SIMILARITY = 0.2;
@@ -34,24 +34,21 @@ function computeRelatedStems(word: string): Map<string, number> {
       similarities.set(stem, Math.max(similarity, similarities.get(stem) ?? 0));
     }
   };
-  const addLemmas = (lemmas: string[], similarity: number): void =>
-    addStems(lemmas.filter(lemma => /^[a-z]+$/i.test(lemma)).flatMap(listStems), similarity);
 
   const senses = findCommonSenses(word);
   for (const sense of senses) {
     const senseWeight = Math.sqrt((sense.frequency + 1) / (senses[0]!.frequency + 1));
-    const {lemmas, definition, pointers} = readSynset(sense);
-    addLemmas(lemmas, senseWeight * SYNONYM_SIMILARITY);
+    addStems(readLemmas(sense).flatMap(listStems), senseWeight * SYNONYM_SIMILARITY);
     // Each word of a short definition says more than a word of a long one.
-    const definitionStems = listStems(definition);
+    const definitionStems = listStems(readDefinition(sense));
     addStems(
       definitionStems,
       (senseWeight * SYNONYM_SIMILARITY) / Math.sqrt(definitionStems.length),
     );
-    for (const pointer of pointers) {
+    for (const pointer of readPointers(sense)) {
       const similarity = POINTER_SIMILARITIES[pointer.symbol];
       if (similarity) {
-        addLemmas(readSynset(pointer).lemmas, senseWeight * similarity);
+        addStems(readLemmas(pointer).flatMap(listStems), senseWeight * similarity);
       }
     }
   }

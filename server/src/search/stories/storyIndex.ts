@@ -18,6 +18,8 @@ const FREQUENCY_FACTOR = 0.45;
 const PRESENCE_FACTOR = 0.1;
 const QUOTATION_PRESENCE_FACTOR = 0.35;
 
+/** A related word below this barely changes the ranking, and has the longest posting lists. */
+const MIN_RELATED_IDF = 1.4;
 /** Series have fewer votes and shorter plots than equally well-known films. */
 const SERIES_BONUS = 0.7;
 /** A plot that contains every word of a query this long is probably being quoted. */
@@ -91,10 +93,12 @@ export class StoryIndex {
   private buildClause(word: string): Clause {
     const typedStem = stemmer(word);
     const similarities = new Map([...findRelatedStems(word), [typedStem, 1]]);
-    return Array.from(similarities, ([stem, similarity]) => {
+    return [...similarities].flatMap(([stem, similarity]) => {
       // A rare synonym of a common word says no more than the common word does.
-      const idf = Math.min(this.getIdf(typedStem), this.getIdf(stem));
-      return this.scoreStem(stem, similarity * idf, PRESENCE_FACTOR);
+      const idf = similarity * Math.min(this.getIdf(typedStem), this.getIdf(stem));
+      return stem === typedStem || idf >= MIN_RELATED_IDF
+        ? this.scoreStem(stem, idf, PRESENCE_FACTOR)
+        : [];
     });
   }
 
