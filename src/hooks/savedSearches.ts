@@ -62,5 +62,7 @@ export function useDeleteSavedSearch(): UseMutationResult<unknown, Error, string
   return useMutation({
     mutationFn: (id: string) => api.delete(`/saved-searches/${id}`),
     onSuccess: refetchSavedSearches,
+    // The confirmation sheet shows the error.
+    onError: undefined,
   });
 }

@@ -20,10 +20,10 @@ import {
 } from '@tanstack/react-query';
 import {useDebounce} from 'use-debounce';
 import {fetchJson} from '../services/api';
-import {useCurrentMinute} from './clock';
 import {usePreferences} from './preferences';
 
 const TYPING_DEBOUNCE_MS = 120;
+const MINUTE_MS = 60_000;
 
 /** A search as the user has set it up. */
 export interface SearchValues {
@@ -45,12 +45,16 @@ function useFamilyFilter(): Pick<TitleFilters, 'family'> {
 }
 
 export function useSearchQuery({mode, query, filters}: SearchValues, enabled = true): SearchQuery {
-  const params = {mode, ...toTitleFilters(filters, useCurrentMinute()), ...useFamilyFilter()};
-  const optionsKey = hashKey([mode, filters, params.family]);
+  const allFilters = {...filters, ...useFamilyFilter()};
+  const optionsKey = hashKey([mode, allFilters]);
   return useInfiniteQuery({
-    queryKey: ['search', optionsKey, query, params.endsWithinMin],
-    queryFn: ({pageParam, signal}) =>
-      fetchJson<SearchResults>('/search', {...params, q: query, page: pageParam}, signal),
+    queryKey: ['search', optionsKey, query],
+    queryFn: ({pageParam: page, signal}) => {
+      const params = {q: query, mode, page, ...toTitleFilters(allFilters, new Date())};
+      return fetchJson<SearchResults>('/search', params, signal);
+    },
+    // Fewer titles end in time with every minute.
+    ...(filters.endsBy && {staleTime: MINUTE_MS, refetchInterval: MINUTE_MS}),
     initialPageParam: 1,
     getNextPageParam: (lastPage, pages) => (lastPage.hasMore ? pages.length + 1 : undefined),
     // Results stay up while the user types, but never under filters that they may not pass.

@@ -14,7 +14,7 @@ export const filters = {
   minScore: 'Minimum score',
   ageRatings: 'Age rating',
   family: 'Family mode',
-  familyDetail: 'Only G, PG, PG-13, TV-G and TV-PG',
+  familyDetail: 'Rated up to PG-13 or TV-PG',
   familyLocked: 'On everywhere. Change it in Profile.',
   endsBy: 'Ends by',
   endsByDetail: 'Only what finishes in time if you start now',

@@ -36,11 +36,13 @@ export function FactPickerScreen({route, navigation}: ScreenProps<'FactPicker'>)
         keyExtractor={item => item.value}
         horizontalPadding={sizes.gutter}
         renderItem={({item: {value, label, titleCount}}) => (
-          <ListRow
-            label={label}
-            detail={t('search.titleCount', {count: titleCount})}
-            onPress={() => navigation.push('FactResults', {fact, value, label})}
-          />
+          <View style={styles.row}>
+            <ListRow
+              label={label}
+              detail={t('search.titleCount', {count: titleCount})}
+              onPress={() => navigation.push('FactResults', {fact, value, label})}
+            />
+          </View>
         )}
         onRefresh={query.refetch}
         keyboardDismissMode="on-drag"
@@ -69,5 +71,6 @@ export function FactPickerScreen({route, navigation}: ScreenProps<'FactPicker'>)
 }
 
 const styles = StyleSheet.create({
+  row: {paddingVertical: spacing.xs},
   field: {paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm},
 });

@@ -3,6 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
+import {Card} from '../../components/Card';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {describeFilters} from '../../components/filters/describeFilters';
 import {IconButton} from '../../components/IconButton';
@@ -23,7 +24,7 @@ export function SavedSearchRow({search}: {search: SavedSearch}): ReactElement {
   const count = search.newMatchIds.length;
 
   return (
-    <View style={styles.row}>
+    <Card style={styles.row}>
       <View style={styles.link}>
         <ListRow
           label={name}
@@ -52,11 +53,11 @@ export function SavedSearchRow({search}: {search: SavedSearch}): ReactElement {
         onConfirm={() => deletion.mutate(search.id)}
         onDismiss={() => setIsConfirming(false)}
       />
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm},
   link: {flex: 1},
 });
