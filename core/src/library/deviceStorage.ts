@@ -32,9 +32,9 @@ export interface SyncClock {
   titlesRefreshedAt?: number;
 }
 
-export type StoredPage = ReplicaPage & {accountId: string | null};
+type StoredPage = ReplicaPage & {accountId: string | null};
 
-export interface StoredLibrary {
+interface StoredLibrary {
   clock: SyncClock;
   pages: StoredPage[];
   queue: QueueEntry[];

@@ -15,7 +15,7 @@ const TITLE_REFRESH_INTERVAL_MS = 60 * 60_000;
 const TITLE_REFRESH_OVERLAP_MS = 10 * 60_000;
 
 /** The subset of an axios client for /api/v1 that sync uses. It rejects on an error status. */
-export interface HttpClient {
+interface HttpClient {
   get<Body>(path: string, config: {params: object}): Promise<{data: Body}>;
   post<Body>(path: string, body: object): Promise<{data: Body}>;
 }

@@ -4,7 +4,7 @@ import type {Day} from '../dates';
 import {type EpisodeNumber, getEpisodeCode, type LibraryTitle} from './libraryTitle';
 import type {ScheduledEpisode} from './protocol';
 
-export interface Progress {
+interface Progress {
   watchedCount: number;
   episodeCount: number;
   /** Rounded down, so that it is 100 only when every episode is watched. */

@@ -2,6 +2,7 @@ import {listCollection} from '@foyer/core/library/collections';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
@@ -10,6 +11,7 @@ import {Section} from '../../components/Section';
 import {PosterRow} from '../../components/titles/PosterRow';
 import {useLibraryTitles} from '../../hooks/library';
 import {syncLibrary} from '../../hooks/librarySync';
+import {useNewMatchCount} from '../../hooks/savedSearches';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
 import {spacing} from '../../styles/theme';
 import {CollectionTiles} from './CollectionTiles';
@@ -20,6 +22,11 @@ const WATCHLIST_PREVIEW_COUNT = 20;
 function LibraryLinks(): ReactElement {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
+  const newMatchCount = useNewMatchCount();
+  const newMatchProps = newMatchCount > 0 && {
+    detail: t('library.newMatches', {count: newMatchCount}),
+    trailing: <Badge label={String(newMatchCount)} color="cyan" />,
+  };
   return (
     <Card style={styles.links}>
       <ListRow
@@ -46,6 +53,7 @@ function LibraryLinks(): ReactElement {
         icon="text-search"
         label={t('library.savedSearches')}
         onPress={() => navigation.push('SavedSearches')}
+        {...newMatchProps}
       />
     </Card>
   );
