@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {setTimeout} from 'node:timers/promises';
 import {createSession} from '@foyer/server/accounts/sessions';
 import {createContext, type ServerOptions} from '@foyer/server/context';
 import {createApp} from '@foyer/server/http/app';
@@ -15,6 +16,7 @@ import {dropDatabase, ensureDatabase, getDatabaseUrl} from '../../dev/server/dat
 import type {StandIns} from '../../dev/server/devRoutes';
 import {startMailbox} from '../../dev/server/mailbox';
 
+const HANDLER_TIMEOUT_MS = 5000;
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface TestServerOptions {
@@ -41,6 +43,23 @@ export function createApiClient(serverUrl: string, token?: string) {
   });
 }
 
+/** Returns a function that waits for running handlers, which outlive a closed connection. */
+function trackHandlers(app: FastifyInstance) {
+  const pendingRequests = new Set();
+  app.addHook('preHandler', async request => {
+    pendingRequests.add(request);
+  });
+  app.addHook('onSend', async request => {
+    pendingRequests.delete(request);
+  });
+  return async () => {
+    const deadline = Date.now() + HANDLER_TIMEOUT_MS;
+    while (pendingRequests.size > 0 && Date.now() < deadline) {
+      await setTimeout(10);
+    }
+  };
+}
+
 /** Starts the real server on a loopback port with its own database and SMTP mailbox. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const ownsDatabase = !options.environment?.DATABASE_URL;
@@ -59,6 +78,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   await ensureDatabase(settings.DATABASE_URL, options.templateUrl);
   const context = await createContext({settings, clock, ...options.createIntegrations?.(standIns)});
   const app = await createApp(context);
+  const waitForHandlers = trackHandlers(app);
   await options.extendApp?.(app, standIns);
   const url = await app.listen({host: '127.0.0.1', port: 0});
 
@@ -98,6 +118,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
     async stop() {
       app.server.closeAllConnections();
+      await waitForHandlers();
       await app.close();
       await context.pool.end();
       await mailbox.stop();
