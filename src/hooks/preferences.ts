@@ -4,8 +4,6 @@ import {useGuestPreferences} from '../store/guestPreferences';
 import {useSession} from '../store/session';
 import {useUpdateAccountMutation} from './account';
 
-export type {Preferences};
-
 /** The account's preferences, or the device's for a guest. */
 export function usePreferences(): Preferences {
   const guestPreferences = useGuestPreferences();
