@@ -19,7 +19,7 @@ export interface CatalogueContents {
   titles: {titleId: string; buildUpdate(): TitleUpdate}[];
 }
 
-export interface CatalogueSource {
+interface CatalogueSource {
   /** Changes whenever the contents do. */
   fingerprint: string;
   read(): CatalogueContents;

@@ -3,6 +3,7 @@ import type {ReadableStream} from 'node:stream/web';
 import type {ImageReference} from '../catalogue/reading';
 import type {ServerContext} from '../context';
 import type {Settings} from '../settings';
+import {APP_NAME, APP_VERSION} from '../sources/requests/client';
 
 const TIMEOUT_MS = 15_000;
 const MAX_REDIRECT_COUNT = 4;
@@ -45,7 +46,7 @@ async function fetchFromProvider(settings: Settings, imageUrl: string): Promise<
   const contact = settings.WIKIDATA_CONTACT ? ` (${settings.WIKIDATA_CONTACT})` : '';
   const options: RequestInit = {
     redirect: 'manual',
-    headers: {'User-Agent': `Foyer/1.0${contact}`},
+    headers: {'User-Agent': `${APP_NAME}/${APP_VERSION}${contact}`},
     signal: AbortSignal.timeout(TIMEOUT_MS),
   };
 

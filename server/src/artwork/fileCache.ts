@@ -8,7 +8,7 @@ import {LRUCache} from 'lru-cache';
 /** Only files with this suffix are counted or deleted, whatever else the directory holds. */
 const FILE_SUFFIX = '.artwork';
 
-export interface FileCache {
+interface FileCache {
   readFile(name: string): Promise<Buffer | undefined>;
   writeFile(name: string, bytes: Buffer): Promise<void>;
   markUsed(name: string): void;

@@ -113,6 +113,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (entity_id, title_id, role)
     );
     create index on credits (title_id);
+    create index on credits (title_id) include (entity_id, role, billing_order, title_popularity)
+      where role = 'director';
 
     create table filmography_credits (
       entity_id text collate "C" not null,
