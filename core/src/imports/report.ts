@@ -93,7 +93,7 @@ export const importReportSchema = pendingImportSchema.extend({
   added: importCountsSchema,
   skippedRowCount: z.number().describe('Matched rows that add nothing to the library.'),
   example: importRowSchema.optional().describe('A matched row that shows the effect of `options`.'),
-  ignoredFiles: z.array(z.string()).describe('Lists in a ZIP, which are not imported.'),
+  ignoredFiles: z.array(z.string()).describe('Members of a ZIP that are not imported.'),
   ignoredColumns: z.array(z.string()).describe('Unknown headers in a file of the generic format.'),
 });
 export type ImportReport = z.infer<typeof importReportSchema>;

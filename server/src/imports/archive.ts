@@ -1,5 +1,7 @@
 import {posix} from 'node:path';
+import {createTextSchema} from '@foyer/core/text';
 import AdmZip from 'adm-zip';
+import {difference} from 'es-toolkit';
 import {createTooLargeError, createUnreadableError, createUnsupportedError} from './errors';
 
 export const MEGABYTE = 1024 * 1024;
@@ -7,7 +9,7 @@ export const MAX_UNPACKED_MEGABYTES = 50;
 const MAX_ENTRY_COUNT = 5000;
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 
-/** The members of a Letterboxd or Foyer export that are read, by path from the export's root. */
+/** The members of an export that are read, by lowercase path from the export's root. */
 const IMPORTED_PATHS = [
   'diary.csv',
   'reviews.csv',
@@ -15,9 +17,12 @@ const IMPORTED_PATHS = [
   'watched.csv',
   'watchlist.csv',
   'likes/films.csv',
-  'trackStates.csv',
-  'episodeWatches.csv',
+  'history.csv',
+  'trackstates.csv',
+  'episodewatches.csv',
 ];
+
+export const fileNameSchema = createTextSchema(255).min(1).catch('import.csv');
 
 export interface ImportFile {
   name: string;
@@ -36,29 +41,31 @@ function readZip<Result>(read: () => Result): Result {
   }
 }
 
-/** Returns the CSV entries by path from the export's root, which may be a nested directory. */
-function indexCsvEntries(entries: AdmZip.IZipEntry[]): Map<string, AdmZip.IZipEntry> {
+/** Names each CSV entry by its path from the export's root, which may be a nested directory. */
+function listCsvMembers(entries: AdmZip.IZipEntry[]): {name: string; entry: AdmZip.IZipEntry}[] {
   const csvEntries = entries.filter(
     ({entryName}) => /\.csv$/i.test(entryName) && !entryName.startsWith('__MACOSX/'),
   );
   const [root = '/'] = csvEntries
     .map(entry => posix.dirname(`/${entry.entryName}`))
     .sort((first, second) => first.length - second.length);
-  return new Map(csvEntries.map(entry => [posix.relative(root, `/${entry.entryName}`), entry]));
+  return csvEntries.map(entry => ({
+    name: fileNameSchema.parse(posix.relative(root, `/${entry.entryName}`)),
+    entry,
+  }));
 }
 
-export function unpackArchive({bytes}: ImportFile): {files: ImportFile[]; ignoredFiles: string[]} {
+export function unpackArchive({bytes}: ImportFile): {files: ImportFile[]; unreadPaths: string[]} {
   const zip = readZip(() => new AdmZip(bytes));
   if (zip.getEntryCount() > MAX_ENTRY_COUNT) {
     throw createTooLargeError(`${MAX_ENTRY_COUNT.toLocaleString('en')} files`);
   }
   const entries = readZip(() => zip.getEntries());
-  const entriesByPath = indexCsvEntries(entries);
-  const paths = [...entriesByPath.keys()];
-  const members = (paths.length === 1 ? paths : IMPORTED_PATHS).flatMap(name => {
-    const entry = entriesByPath.get(name);
-    return entry ? [{name, entry}] : [];
-  });
+  const csvMembers = listCsvMembers(entries);
+  const knownMembers = IMPORTED_PATHS.flatMap(path =>
+    csvMembers.filter(({name}) => name.toLowerCase() === path),
+  );
+  const members = csvMembers.length === 1 ? csvMembers : knownMembers;
 
   if (members.length === 0) {
     if (entries.some(entry => entry.entryName === 'xl/workbook.xml')) {
@@ -77,6 +84,6 @@ export function unpackArchive({bytes}: ImportFile): {files: ImportFile[]; ignore
   }
   return {
     files: members.map(({name, entry}) => ({name, bytes: readZip(() => entry.getData())})),
-    ignoredFiles: paths.filter(path => path.startsWith('lists/')),
+    unreadPaths: difference(csvMembers, members).map(member => member.name),
   };
 }

@@ -116,7 +116,6 @@ export function resolveDateOrder(
   if (!chosenOrder && impliedOrders.size !== 1) {
     throw createQuestionError(
       'dateOrder',
-
       `In dates such as ${ambiguousCell}, does the day or the month come first?`,
     );
   }

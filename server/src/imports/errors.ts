@@ -25,11 +25,7 @@ export function createTooLargeError(limit: string): ApiError {
   );
 }
 
-export function createQuestionError(
-  question: keyof ImportOptions,
-
-  message: string,
-): ApiError {
+export function createQuestionError(question: keyof ImportOptions, message: string): ApiError {
   return new ApiError(422, 'ambiguous_file', message, {
     question,
     answers: listOptionValues(question),

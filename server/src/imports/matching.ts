@@ -1,4 +1,4 @@
-import {FIRST_CATALOGUE_YEAR, type TitleKind} from '@foyer/core/catalogue/titleCard';
+import {FIRST_CATALOGUE_YEAR} from '@foyer/core/catalogue/titleCard';
 import type {ImportRow, UnmatchedRow} from '@foyer/core/imports/report';
 import {sql} from 'kysely';
 import type {ExclusionReason} from '../catalogue/tables';
@@ -25,11 +25,13 @@ const EXCLUSION_FAILURES: Record<ExclusionReason, MatchFailure> = {
   adult: 'not_found',
 };
 
+/** A stored or excluded title that has a row's name. */
 interface Candidate {
-  /** Null for a known title from before the catalogue's first year. */
-  titleId: string | null;
-  kind: TitleKind | null;
+  titleId: string;
+  kind: ImportRow['kind'] | null;
   year: number | null;
+  releaseYear: number | null;
+  exclusionReason: ExclusionReason | null;
 }
 
 export function createUnmatchedRow(row: ImportRow, reason: MatchFailure): FailedRow {
@@ -49,7 +51,6 @@ async function matchIds(db: Database, imdbIds: string[]): Promise<Map<string, Ma
   for (const {id, reason} of exclusions) {
     matches.set(id, {failure: EXCLUSION_FAILURES[reason]});
   }
-
   return matches;
 }
 
@@ -58,11 +59,12 @@ async function findCandidates(db: Database, names: string[]): Promise<Map<string
     with row_names as materialized (
       select row_name, to_name_key(row_name) as name_key from unnest(${names}::text[]) as row_name
     )
-    select row_name, title_id, kind, year
+    select row_name, title_id, kind, year,
+      left(release_date, 4)::integer as release_year, null as exclusion_reason
     from row_names join title_name_keys using (name_key) join titles on id = title_id and is_listed
     union all
-    select row_name, null, null, year
-    from row_names join excluded_titles on to_name_key(name) = name_key and reason = 'before_1980'
+    select row_name, id, case when reason = 'episode' then reason else kind end, year, null, reason
+    from row_names join excluded_titles on to_name_key(name) = name_key
   `.execute(db);
   const candidatesByName = new Map(names.map(name => [name, [] as Candidate[]]));
   for (const candidate of rows) {
@@ -71,12 +73,12 @@ async function findCandidates(db: Database, names: string[]): Promise<Map<string
   return candidatesByName;
 }
 
-/** Services disagree by a year on a title that premiered before its release. */
+/** Some services date a title by its public release instead of its premiere. */
 function filterByYear(candidates: Candidate[], rowYear: number): Candidate[] {
   const sameYear = candidates.filter(({year}) => year === rowYear);
   return sameYear.length > 0
     ? sameYear
-    : candidates.filter(({year}) => year !== null && Math.abs(year - rowYear) === 1);
+    : candidates.filter(({releaseYear}) => releaseYear === rowYear);
 }
 
 function isBeforeCatalogue({year}: ImportRow): boolean {
@@ -99,7 +101,8 @@ function matchName(row: ImportRow, namesakes: Candidate[]): Match | undefined {
   if (others.length > 0) {
     return {failure: 'ambiguous'};
   }
-  return candidate.titleId ? {titleId: candidate.titleId} : {failure: 'outside_library'};
+  const {titleId, exclusionReason} = candidate;
+  return exclusionReason ? {failure: EXCLUSION_FAILURES[exclusionReason]} : {titleId};
 }
 
 /** Matches each row by its IMDb id or, only when it has none, by its name and year. */

@@ -16,9 +16,9 @@ export function readImportFile(
   chosenOptions: ImportOptions,
   calendar: UserCalendar,
 ): ParsedFile {
-  const {files, ignoredFiles} = isArchive(upload)
+  const {files, unreadPaths} = isArchive(upload)
     ? unpackArchive(upload)
-    : {files: [upload], ignoredFiles: []};
+    : {files: [upload], unreadPaths: []};
   const tables = files
     .flatMap(file => parseCsvTable(file) ?? [])
     .filter(table => table.records.length > 0);
@@ -33,9 +33,11 @@ export function readImportFile(
   const results = tables.map(table => readTable(table, options, calendar));
   const usedOptions = results.map(result => result.options);
   const {format, unknownHeaders} = tables[0];
+  // Apart from lists, the other members of these exports hold no library data.
+  const isKnownExport = format.name === 'letterboxd' || format.name === 'foyer';
   return {
     format: format.name,
-    ignoredFiles,
+    ignoredFiles: unreadPaths.filter(path => !isKnownExport || path.startsWith('lists/')),
     ignoredColumns: format.name === 'generic' ? unknownHeaders : [],
     options: {
       ratingScale: usedOptions.find(used => used.ratingScale)?.ratingScale,

@@ -6,18 +6,15 @@ import {
   MAX_IMPORT_MEGABYTES,
   pendingImportSchema,
 } from '@foyer/core/imports/report';
-import {createTextSchema} from '@foyer/core/text';
 import type {FastifyRequest} from 'fastify';
 import type {ServerContext} from '../context';
 import {requireUser} from '../http/access';
 import type {Api} from '../http/app';
 import {ApiError} from '../http/errors';
-import {type ImportFile, MEGABYTE} from './archive';
+import {fileNameSchema, type ImportFile, MEGABYTE} from './archive';
 import {createTooLargeError} from './errors';
 import {importFile} from './importFile';
 import {getPendingImport} from './pendingRows';
-
-const fileNameSchema = createTextSchema(255).min(1).catch('import.csv');
 
 async function readUpload(request: FastifyRequest): Promise<ImportFile> {
   try {

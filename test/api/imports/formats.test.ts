@@ -136,6 +136,22 @@ describe('Letterboxd', () => {
   });
 });
 
+describe('a ZIP that the user packed', () => {
+  const FILES = {
+    'ratings.csv': ['Const,Your Rating', 'tt0083866,8'],
+    'WATCHLIST.csv': ['Position,Const', '1,tt1798709'],
+    'cinema visits.csv': [PLAIN_HEADER, 'tt6723592,Tenet,2020,,2020-09-01,'],
+  };
+
+  test('has its members found in any case', async () => {
+    expect((await importFile(createZip(FILES))).library.watchlist).toEqual(['Her (2013)']);
+  });
+
+  test('has its unread members named in the report', async () => {
+    expect((await importFile(createZip(FILES))).report.ignoredFiles).toEqual(['cinema visits.csv']);
+  });
+});
+
 describe('IMDb', () => {
   const HEADER = 'Const,Your Rating,Date Rated,Title,Title Type,IMDb Rating,Year';
 

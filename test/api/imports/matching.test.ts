@@ -5,6 +5,12 @@ import {importIntoNewAccount, startImportServer} from './setUp';
 let server;
 beforeAll(async () => {
   server = await startImportServer();
+  await storeTestTitles(server, [
+    {id: 'tt9000020', name: 'Late Bloom', year: 2011, releaseDate: '2012-03-02'},
+    {id: 'tt9000021', name: 'Late Bloom', year: 1999, kind: 'episode'},
+    {id: 'tt9000022', name: 'Heatwave', year: 2015, releaseDate: '2016-03-04'},
+    {id: 'tt9000023', name: 'Heatwave', year: 2016, genres: ['Adult']},
+  ]);
 });
 afterAll(() => server.stop());
 
@@ -26,11 +32,13 @@ test.each([
     'Amélie (2001)',
   ],
   ['“and” matches an ampersand', ',Fast and Furious,2009', 'Fast & Furious (2009)'],
-  ['a year that is off by one matches', ',Her,2014', 'Her (2013)'],
+  ['the year of the public release matches', ',Late Bloom,2012', 'Late Bloom (2011)'],
   ['a unique name needs no year', ',Tenet,', 'Tenet (2020)'],
   ['the id outranks the name', 'tt1798709,Tenet,2020', 'Her (2013)'],
   ['an IMDb link gives the id', 'https://www.imdb.com/title/tt1798709/,,', 'Her (2013)'],
-  ['a year that is off by two does not match', ',Her,2015', 'not_found'],
+  ['a namesake from an adjacent year does not match', ',Her,2014', 'not_found'],
+  ['an excluded title does not match a namesake released that year', ',Heatwave,2016', 'not_found'],
+  ['a name shared with an episode needs a year', ',Late Bloom,', 'ambiguous'],
   ['a sequel does not match the original', ',Gladiator II,2024', 'not_found'],
   ['an unknown id does not fall back to the name', 'tt0959621,Pilot,2008', 'not_found'],
   ['a film before 1980 does not match its remake', ',Suspiria,1977', 'outside_library'],

@@ -1,7 +1,7 @@
 import {systemClock} from '@foyer/server/clock';
 import {startProviders} from '../../standIns/providers';
 import {ET} from '../../standIns/titles';
-import {PLAIN_HEADER, readLibrary, uploadFile} from '../../support/imports';
+import {createZip, PLAIN_HEADER, readLibrary, uploadFile} from '../../support/imports';
 import {trackTitle} from '../../support/library';
 import {DAY_MS, startTestServer} from '../../support/testServer';
 
@@ -55,6 +55,10 @@ test('the job keeps a rating that was set in the meantime', async () => {
   await trackTitle(member, ET.id, {rating: 1});
   await server.runQueuedJobs();
   expect(Object.values((await readLibrary(member)).ratings)).toEqual([1]);
+});
+
+test('a row is queued from a ZIP member whose name PostgreSQL cannot store', async () => {
+  expect((await uploadFile(member, createZip({'a\0.csv': FILE}))).data.pendingRowCount).toBe(1);
 });
 
 test('a preview asks no provider', async () => {

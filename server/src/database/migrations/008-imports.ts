@@ -14,7 +14,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ),
       name
     );
-    create index on excluded_titles using hash (to_name_key(name)) where reason = 'before_1980';
+    create index on excluded_titles using hash (to_name_key(name));
 
     create table title_name_keys (
       name_key text not null,
