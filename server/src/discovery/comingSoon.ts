@@ -10,7 +10,12 @@ import type {
 } from '@foyer/core/discovery/comingSoon';
 import {type RawBuilder, sql, type SqlBool} from 'kysely';
 import {z} from 'zod';
-import {buildFilterCondition, findTitleCards, TITLE_CARD_COLUMNS} from '../catalogue/titleQueries';
+import {
+  buildFilterCondition,
+  findTitleCards,
+  resolveTitleIds,
+  TITLE_CARD_COLUMNS,
+} from '../catalogue/titleQueries';
 import type {Database} from '../database/connection';
 import {PAGE_SIZE, parseCursor, splitPage} from './paging';
 
@@ -102,7 +107,7 @@ export async function findPersonalReleases(
         union select title_id from followed_titles where user_id = ${userId}
         union select title_id from reminders where user_id = ${userId} and status <> 'cancelled'
       )`
-    : titleIds;
+    : [...(await resolveTitleIds(db, titleIds)).values()];
   const [titles, episodeReleases] = await Promise.all([
     db
       .selectFrom('titles')

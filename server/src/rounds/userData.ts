@@ -69,6 +69,10 @@ export async function moveRoundTitles(
     where ${fromId} = any(stack)
   `.execute(transaction);
   await sql`
+    update rounds set previous_title_ids = array_replace(previous_title_ids, ${fromId}, ${toId})
+    where ${fromId} = any(previous_title_ids)
+  `.execute(transaction);
+  await sql`
     with moved as (delete from round_votes where title_id = ${fromId} returning *)
     insert into round_votes (participant_id, title_id, yes)
     select participant_id, ${toId}, yes from moved

@@ -1,3 +1,4 @@
+import {mergeTitleIds} from '@foyer/server/catalogue/store';
 import {addToWatchlist, followSeries} from '../../support/library';
 import {resetServer} from '../../support/resetServer';
 import {startTestServer} from '../../support/testServer';
@@ -93,6 +94,14 @@ describe('For you', () => {
     );
     expect(await fetchForYou(server.guest, {titleIds: [createTitleId(2)]})).toEqual([
       {name: 'Film 2', date: '2026-02-01'},
+    ]);
+  });
+
+  test("lists a guest's title after its id is merged", async () => {
+    await storeTestTitles(server, assignIds([{name: 'Film', releaseDate: '2026-02-01'}]));
+    await mergeTitleIds(server.context, createTitleId(1), createTitleId(2));
+    expect(await fetchForYou(server.guest, {titleIds: [createTitleId(1)]})).toEqual([
+      {name: 'Film', date: '2026-02-01'},
     ]);
   });
 

@@ -56,6 +56,13 @@ describe('items', () => {
     ]);
   });
 
+  test('the overview recognizes a title by its merged id', async () => {
+    await addItem(owner);
+    await mergeTitleIds(server.context, 'tt0000009', TITLE_ID);
+    const {data} = await owner.api.get('/lists', {params: {titleId: 'tt0000009'}});
+    expect(data.lists).toMatchObject([{hasTitle: true}]);
+  });
+
   test('an unknown title is refused', async () => {
     expect((await addItem(owner, 'tt7777777')).status).toBe(404);
   });

@@ -113,6 +113,15 @@ describe('the stack', () => {
     });
   });
 
+  test('a title of an earlier stack does not return under its merged id', async () => {
+    await storeTestTitles(server, createTitles(31, 7_000_000, {genres: ['Horror']}));
+    const [host] = await startRound(1, {genres: ['Horror']});
+    await rejectStack(host);
+    await rejectStack({...host, stack: (await host.replaceStack()).data.stack});
+    await mergeTitleIds(server.context, host.stack[0], 'tt7100000');
+    expect((await host.replaceStack()).data.code).toBe('no_matches');
+  });
+
   test('a title that leaves the catalogue leaves the stack', async () => {
     await storeTestTitles(server, createTitles(2, 6_000_000, {genres: ['Sport']}));
     const [host] = await startRound(1, {genres: ['Sport']});
