@@ -1,5 +1,6 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {hasZodFastifySchemaValidationErrors} from 'fastify-type-provider-zod';
+import {isWriteConflict} from '../database/conflicts';
 
 /** An expected failure. The app shows `message` to the user; `details` are added to the body. */
 export class ApiError extends Error {
@@ -16,6 +17,9 @@ export class ApiError extends Error {
 function toApiError(error: FastifyError | ApiError): ApiError | undefined {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (isWriteConflict(error)) {
+    return new ApiError(409, 'conflict', 'Something changed at the same moment. Try again.');
   }
   const {statusCode = 500, message} = error;
   if (hasZodFastifySchemaValidationErrors(error)) {

@@ -1,13 +1,53 @@
 import {shiftDay, toUtcDay} from '@foyer/core/dates';
-import type {ImportOptions, ImportReport, UnmatchedRow} from '@foyer/core/imports/report';
+import type {
+  ImportOptions,
+  ImportReport,
+  ImportRow,
+  UnmatchedRow,
+} from '@foyer/core/imports/report';
 import type {User} from '../accounts/tables';
 import type {ServerContext} from '../context';
+import {retryOnConflict} from '../database/conflicts';
 import {isAnyProviderEnabled} from '../sources/onDemand';
 import {applyRows, previewRows} from './applyRows';
 import type {ImportFile} from './archive';
 import {matchRows} from './matching';
 import {queuePendingRows} from './pendingRows';
 import {readImportFile} from './readFile';
+
+type RowsOutcome = Pick<
+  ImportReport,
+  'added' | 'skippedRowCount' | 'pendingRowCount' | 'example' | 'unmatched'
+>;
+
+async function importRows(
+  context: ServerContext,
+  userId: string,
+  rows: ImportRow[],
+  preview: boolean,
+): Promise<RowsOutcome> {
+  const {db, clock} = context;
+  const {matched, unmatched} = await matchRows(db, rows);
+  const canFetchTitle = (row: UnmatchedRow): boolean =>
+    row.reason === 'not_found' && row.imdbId !== undefined && isAnyProviderEnabled(context);
+  const pendingRows = unmatched.filter(canFetchTitle);
+
+  const {added, skippedRowCount} = preview
+    ? await previewRows(db, userId, matched, clock.now())
+    : await db.transaction().execute(async transaction => {
+        const plan = await applyRows(transaction, userId, matched, clock.now());
+        await queuePendingRows(transaction, userId, pendingRows, clock.now());
+        return plan;
+      });
+
+  return {
+    added,
+    skippedRowCount,
+    pendingRowCount: pendingRows.length,
+    example: matched.find(row => row.rating) ?? matched.find(row => row.watchedOn),
+    unmatched: unmatched.filter(row => !canFetchTitle(row)),
+  };
+}
 
 /** Imports `upload` in one transaction. With `preview`, returns the same report and writes nothing. */
 export async function importFile(
@@ -16,31 +56,14 @@ export async function importFile(
   upload: ImportFile,
   {preview, ...chosenOptions}: ImportOptions & {preview: boolean},
 ): Promise<ImportReport> {
-  const {db, clock} = context;
   // East of UTC, today can be the next UTC day.
-  const calendar = {timeZone: user.timeZone, latestDay: shiftDay(toUtcDay(clock.now()), 1)};
+  const calendar = {timeZone: user.timeZone, latestDay: shiftDay(toUtcDay(context.clock.now()), 1)};
   const {rows, invalidRows, ...fileFacts} = readImportFile(upload, chosenOptions, calendar);
-  const {matched, unmatched} = await matchRows(db, rows);
-
-  const canFetchTitle = (row: UnmatchedRow): boolean =>
-    row.reason === 'not_found' && row.imdbId !== undefined && isAnyProviderEnabled(context);
-  const pendingRows = unmatched.filter(canFetchTitle);
-
-  const {added, skippedRowCount} = preview
-    ? await previewRows(db, user.id, matched, clock.now())
-    : await db.transaction().execute(async transaction => {
-        const plan = await applyRows(transaction, user.id, matched, clock.now());
-        await queuePendingRows(transaction, user.id, pendingRows, clock.now());
-        return plan;
-      });
-
+  const outcome = await retryOnConflict(() => importRows(context, user.id, rows, preview));
   return {
     ...fileFacts,
+    ...outcome,
     rowCount: rows.length + invalidRows.length,
-    added,
-    skippedRowCount,
-    pendingRowCount: pendingRows.length,
-    example: matched.find(row => row.rating) ?? matched.find(row => row.watchedOn),
-    unmatched: [...invalidRows, ...unmatched.filter(row => !canFetchTitle(row))],
+    unmatched: [...invalidRows, ...outcome.unmatched],
   };
 }

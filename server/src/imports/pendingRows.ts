@@ -7,6 +7,7 @@ import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import type {JobDefinition} from '../feature';
 import {enqueueJob} from '../jobs/queue';
+import {lockLibrary} from '../library/applyChanges';
 import {fetchTitlesInBackground} from '../sources/onDemand';
 import {applyRows} from './applyRows';
 import {createUnmatchedRow, matchRows} from './matching';
@@ -79,6 +80,8 @@ async function importBatch(
   const {unavailableIds} = await fetchTitlesInBackground(context, imdbIds);
   const now = context.clock.now();
   await context.db.transaction().execute(async transaction => {
+    // Without the lock, a row that a concurrent import queues could be deleted below unapplied.
+    await lockLibrary(transaction, userId);
     const pendingRows = await transaction
       .selectFrom('pendingImportRows')
       .select('importRow')

@@ -38,17 +38,21 @@ async function findAliases(db: Database, titleIds: string[]): Promise<ChangePage
   return Object.fromEntries(rows.map(row => [row.aliasId, row.titleId]));
 }
 
-export async function readChangePage(
-  {db, clock}: ServerContext,
-  userId: string,
-  since: number,
-): Promise<ChangePage> {
+export async function findLatestRevision(db: Database, userId: string): Promise<number> {
   const library = await db
     .selectFrom('libraryRevisions')
     .select('revision')
     .where('userId', '=', userId)
     .executeTakeFirst();
-  const latestRevision = library?.revision ?? 0;
+  return library?.revision ?? 0;
+}
+
+export async function readChangePage(
+  {db, clock}: ServerContext,
+  userId: string,
+  since: number,
+): Promise<ChangePage> {
+  const latestRevision = await findLatestRevision(db, userId);
   const revision = Math.min(latestRevision, since + REVISIONS_PER_PAGE);
   const header = {
     since,

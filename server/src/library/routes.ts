@@ -9,11 +9,12 @@ import {
 import type {FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import type {ServerContext} from '../context';
+import {retryOnConflict} from '../database/conflicts';
 import {requireUser} from '../http/access';
 import type {Api} from '../http/app';
 import {ApiError} from '../http/errors';
 import {applyDeviceWrites} from './applyWrites';
-import {readChangePage, readUpdatedTitles} from './changePages';
+import {findLatestRevision, readChangePage, readUpdatedTitles} from './changePages';
 
 /** Fits a full batch in which every write has a note of the maximum length. */
 const PUSH_BODY_LIMIT_BYTES = 6 * 1024 * 1024;
@@ -54,8 +55,11 @@ export function registerLibraryRoutes(api: Api, context: ServerContext): void {
     },
     async request => {
       const userId = requireOwnerId(request, request.body);
-      const rejections = await applyDeviceWrites(context, userId, request.body.writes);
-      return {rejections, page: await readChangePage(context, userId, request.body.since)};
+      const {since, writes} = request.body;
+      // A device that is ahead of a restored database starts over. Its writes could hide the gap.
+      const isAhead = since > (await findLatestRevision(context.db, userId));
+      const rejections = await retryOnConflict(() => applyDeviceWrites(context, userId, writes));
+      return {rejections, page: await readChangePage(context, userId, isAhead ? 0 : since)};
     },
   );
 

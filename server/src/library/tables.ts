@@ -16,7 +16,7 @@ export const RECORD_TABLES = ['trackStates', 'diaryEntries', 'episodeWatches'] a
 
 export interface LibraryTables {
   libraryRevisions: {userId: string; revision: number};
-  appliedWrites: {userId: string; id: string};
+  appliedWrites: {userId: string; id: string; appliedAt: Date};
   trackStates: RecordColumns & TrackFields;
   diaryEntries: RecordColumns & DiaryEntry['fields'] & {id: string; source: DiarySource};
   episodeWatches: RecordColumns & {season: number; number: number; watched: boolean};

@@ -10,6 +10,7 @@ import {
 import type {FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import type {ServerContext} from '../context';
+import {retryOnConflict} from '../database/conflicts';
 import {requireUser} from '../http/access';
 import type {Api} from '../http/app';
 import {limitCodeGuessing} from '../http/joinCodes';
@@ -48,7 +49,7 @@ export function registerListRoutes(api: Api, context: ServerContext): void {
       },
     },
     async request => ({
-      lists: await findListSummaries(db, requireUser(request).id, request.query.titleId ?? null),
+      lists: await findListSummaries(db, requireUser(request).id, request.query.titleId),
     }),
   );
 
@@ -119,7 +120,7 @@ export function registerListRoutes(api: Api, context: ServerContext): void {
       schema: {summary: 'Add a title to a list', params: itemParams, response: noContent},
     },
     async (request, reply) => {
-      await addItem(context, getCaller(request), request.params.titleId);
+      await retryOnConflict(() => addItem(context, getCaller(request), request.params.titleId));
       return reply.code(204).send();
     },
   );

@@ -2,6 +2,7 @@ import {titleIdSchema, titleParamsSchema} from '@foyer/core/catalogue/ids';
 import {deviceScheduleSchema, reminderListSchema} from '@foyer/core/reminders/reminder';
 import {z} from 'zod';
 import type {ServerContext} from '../context';
+import {retryOnConflict} from '../database/conflicts';
 import {getBearerToken, requireUser} from '../http/access';
 import type {Api} from '../http/app';
 import {hashSecret} from '../secrets';
@@ -30,7 +31,8 @@ export function registerReminderRoutes(api: Api, context: ServerContext): void {
       },
     },
     async (request, reply) => {
-      await setReminder(context, requireUser(request).id, request.body.titleId);
+      const userId = requireUser(request).id;
+      await retryOnConflict(() => setReminder(context, userId, request.body.titleId));
       return reply.code(204).send();
     },
   );

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {MAX_WRITES_PER_PUSH} from '@foyer/core/library/protocol';
 import {MAX_NOTE_LENGTH} from '@foyer/core/library/records';
+import {WRITE_ID_RETENTION_DAYS} from '@foyer/server/library/applyWrites';
 import {
   addToWatchlist,
   createWrite,
@@ -8,7 +9,7 @@ import {
   markWatched,
   trackTitle,
 } from '../../support/library';
-import {startTestServer} from '../../support/testServer';
+import {DAY_MS, startTestServer} from '../../support/testServer';
 import {storeTestTitles} from '../../support/titles';
 
 const FILM = {id: 'tt0083866', name: 'E.T. the Extra-Terrestrial', year: 1982};
@@ -123,4 +124,23 @@ test('the export names each title and omits removals', async () => {
     diary: [{...film, ...viewing, source: 'app'}],
     episodeWatches: [{titleId: SERIES_ID, season: 1, number: 1, watchedAt: expect.any(String)}],
   });
+});
+
+test('a push from a device that is ahead of a restored database returns the whole library', async () => {
+  const writes = [createDiaryWrite({watchedOn: null}), createDiaryWrite({watchedOn: null})];
+  const {page} = (await member.api.post('/library/writes', {since: 1, writes})).data;
+  expect(page).toMatchObject({since: 0, records: [{type: 'diary'}, {type: 'diary'}]});
+});
+
+test('a job deletes only the write ids that are past their retention', async () => {
+  await addToWatchlist(member, FILM.id);
+  server.clock.advanceBy((WRITE_ID_RETENTION_DAYS + 1) * DAY_MS);
+  member = await server.createMember();
+  const recentWrite = createDiaryWrite({watchedOn: null});
+  await pushWrites([recentWrite]);
+
+  await server.runJob('deleteOldWriteIds');
+  expect(await server.db.selectFrom('appliedWrites').select('id').execute()).toEqual([
+    {id: recentWrite.id},
+  ]);
 });

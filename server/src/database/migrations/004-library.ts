@@ -10,6 +10,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table applied_writes (
       user_id uuid not null references users on delete cascade,
       id uuid not null,
+      applied_at timestamptz not null,
       primary key (user_id, id)
     );
 
