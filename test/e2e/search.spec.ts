@@ -94,6 +94,16 @@ test("a person's name selects the People tab and opens their page", async ({page
   await auditScreen(page, 'search-person');
 });
 
+test('the Studios tab opens a studio', async ({page}) => {
+  await page.goto('/search');
+  await getField(page).fill('pictures');
+  await page.getByRole('tab', {name: 'Studios'}).click();
+  await expect(getButton(page, /^Universal Pictures/)).toBeVisible();
+  await auditScreen(page, 'search-studios');
+  await getButton(page, /^Universal Pictures/).click();
+  await expect(page).toHaveURL(/\/studio\/Luniversalpictures/);
+});
+
 test('a pasted link opens its title, or says why it cannot', async ({page}) => {
   await page.goto('/search');
   await getField(page).fill('https://www.imdb.com/title/tt0068646/');

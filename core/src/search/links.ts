@@ -7,7 +7,7 @@ export const linkTargetSchema = z.object({
 });
 export type LinkTarget = z.infer<typeof linkTargetSchema>;
 
-export type UnsupportedReason = 'short_link' | 'not_a_title' | 'unknown_site';
+type UnsupportedReason = 'short_link' | 'not_a_title' | 'unknown_site';
 
 export type LinkReference =
   | ({type: 'ownId'} & LinkTarget)

@@ -15,7 +15,7 @@ export async function findMatchIds(context: ServerContext, search: Search): Prom
   return findTitleIds(context.db, index, search, limit);
 }
 
-/** A story matches every plot that shares one word, so only its first page counts as news. */
+/** A story matches every plot that shares one word, so only first-page matches can be new. */
 function isStorySearch({mode, query}: Search): boolean {
   return mode === 'story' && query !== '';
 }

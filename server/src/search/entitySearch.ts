@@ -6,22 +6,22 @@ import type {CatalogueIndex} from './catalogueIndex';
 import {splitName, splitNameQuery} from './names/nameWords';
 
 const MAX_RESULTS = 15;
+const MAX_CODE_POINT = 0x10ffff;
+
+function buildPrefixQuery(nameExpression: string): string {
+  const key = `fold_name(${nameExpression}) collate "C"`;
+  return `
+    select id from entities
+    where kind = searched_kind and ${key} between prefix and prefix || chr(${MAX_CODE_POINT})
+    order by ${key} limit ${MAX_RESULTS}`;
+}
 
 /** Reads the ids in $1, and for each kind in $2 the names or last words that start with $3. */
 const ENTITY_QUERY = `
   select id, kind, name, description, image_url as "imageUrl" from entities
   where id = any($1::text[] || array(
     select id from unnest($2::text[]) as searched_kind, fold_name($3) as prefix, lateral (
-      ${['fold_name(name)', "fold_name(split_part(name, ' ', -1))"]
-        .map(
-          key => `(
-            select id from entities
-            where kind = searched_kind
-              and ${key} collate "C" between prefix and prefix || chr(1114111)
-            order by ${key} collate "C" limit ${MAX_RESULTS}
-          )`,
-        )
-        .join(' union all ')}
+      (${buildPrefixQuery('name')}) union all (${buildPrefixQuery("split_part(name, ' ', -1)")})
     ) as prefix_matches
   ))
   order by popularity desc, id`;

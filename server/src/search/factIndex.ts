@@ -9,7 +9,7 @@ const MAX_SUGGESTIONS = 50;
 /** The term of every title that has the fact. An empty search text maps to it. */
 const ANY_VALUE = '';
 
-export interface TitleFacts {
+interface TitleFacts {
   awards: string[];
   filmingLocations: string[];
   settings: string[];

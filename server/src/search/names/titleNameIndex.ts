@@ -19,7 +19,7 @@ const FRANCHISE_ORDER_PENALTY = 1;
 const MIN_CLAUSES_FOR_PARTIAL_MATCH = 3;
 const KIND_SUFFIX = /(movies?|films?|shows|series)$/;
 
-export interface NamedTitle {
+interface NamedTitle {
   name: string;
   otherNames: string[];
   year: number | null;

@@ -26,7 +26,7 @@ const SERIES_BONUS = 0.7;
 const MIN_QUOTATION_WORDS = 4;
 const MAX_QUERY_WORDS = 40;
 
-export interface DescribedTitle {
+interface DescribedTitle {
   kind: TitleKind;
   name: string;
   storyText: string;
