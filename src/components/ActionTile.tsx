@@ -26,7 +26,7 @@ export function ActionTile({icon, activeColor, ...props}: ActionTileProps): Reac
 }
 
 const styles = StyleSheet.create({
-  tile: {flexGrow: 1, minWidth: 64, alignItems: 'center', gap: 6},
+  tile: {flexGrow: 1, minWidth: 54, alignItems: 'center', gap: 6},
   circle: {
     ...glassSurface,
     width: sizes.control,

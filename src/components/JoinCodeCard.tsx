@@ -19,7 +19,7 @@ export function JoinCodeCard({label, code, invitation}: JoinCodeCardProps): Reac
   const {t} = useTranslation();
   return (
     <Card style={styles.card}>
-      <View>
+      <View style={styles.text}>
         <Text variant="caption" color="textMuted">
           {label}
         </Text>
@@ -41,8 +41,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingVertical: spacing.md,
   },
+  text: {flexGrow: 1, flexBasis: 120},
   code: {letterSpacing: 2},
 });

@@ -1,21 +1,24 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {type ReactElement, useRef} from 'react';
+import {type ReactElement, type RefObject, useRef} from 'react';
 import {ScrollView, type ScrollViewProps, StyleSheet} from 'react-native';
 import {useBottomInset} from '../navigation/layout';
 import {spacing} from '../styles/theme';
 import {type RefreshHandler, useRefreshControl} from './useRefreshControl';
 
 interface ScreenScrollProps extends ScrollViewProps {
+  ref?: RefObject<ScrollView | null>;
   onRefresh?: RefreshHandler;
 }
 
 /** A screen's scrolling body. It spaces its children, which are normally Sections. */
 export function ScreenScroll({
+  ref,
   onRefresh,
   contentContainerStyle,
   ...props
 }: ScreenScrollProps): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollRef = ref ?? defaultRef;
   useScrollToTop(scrollRef);
   return (
     <ScrollView

@@ -13,3 +13,15 @@ export function useLibraryTitles(): LibraryTitle[] {
   const view = useDeferredValue(useLibrary(state => state.view));
   return useMemo(() => [...view.titles.values()], [view]);
 }
+
+/** The caller re-renders only when this title's status changes. */
+export function useTrackingStatus(titleId: string): 'watchlist' | 'watched' | null {
+  return useLibrary(state => {
+    const title = state.view.titles.get(titleId);
+    // A viewing clears the watchlist flag, so a title with both is waiting for a rewatch.
+    if (title?.trackState.fields.onWatchlist) {
+      return 'watchlist';
+    }
+    return title?.viewings.length ? 'watched' : null;
+  });
+}

@@ -9,6 +9,7 @@ import {
 import type {AxiosResponse} from 'axios';
 import {api, fetchJson} from '../services/api';
 import {persistQuery, queryClient} from '../services/queryClient';
+import {useIsSignedIn} from './session';
 
 const LISTS_KEY = 'lists';
 /** How often an open list picks up other members' edits. */
@@ -31,6 +32,7 @@ export function useListQuery(listId: string): UseQueryResult<SharedList> {
   return useQuery({
     queryKey: [LISTS_KEY, listId],
     queryFn: () => fetchJson<SharedList>(`/lists/${encodeURIComponent(listId)}`),
+    enabled: useIsSignedIn(),
     persister: persistQuery,
     staleTime: 0,
     refetchInterval: ({state}) => isFocused && !state.error && POLL_INTERVAL_MS,

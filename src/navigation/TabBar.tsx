@@ -19,7 +19,7 @@ const BAR_SCRIM = [colors.backgroundClear, colors.scrim, colors.background];
 /** The tabs: a floating pill on phones, a rail or a sidebar on larger windows. */
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
-  const {sidebarWidth} = useWindowLayout();
+  const {sidebarWidth, listPaneWidth} = useWindowLayout();
   const bottom = useTabBarOffset();
   const isBar = sidebarWidth === 0;
   const isRail = sidebarWidth === RAIL_WIDTH;
@@ -32,12 +32,16 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
     const color = isSelected ? 'text' : 'textSecondary';
 
     const selectTab = (): void => {
-      // useScrollToTop listens for this event.
-      navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
+      const shouldPopToRoot = isSelected && (route.state?.routes.length ?? 0) > 1;
+      if (shouldPopToRoot) {
+        navigationRef.dispatch(StackActions.popToTop());
+      }
+      // useScrollToTop listens for this event. Without a split view, a covered list keeps its offset.
+      if (!shouldPopToRoot || listPaneWidth > 0) {
+        navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
+      }
       if (!isSelected) {
         navigation.navigate(name);
-      } else if (route.state && route.state.routes.length > 1) {
-        navigationRef.dispatch(StackActions.popToTop());
       }
     };
 

@@ -20,11 +20,11 @@ export function resetToHome(): void {
   navigationRef.resetRoot({routes: [{name: 'Tabs'}]});
 }
 
-/** Shows the Search screen itself, closing any screen above it. */
-export function openSearch(): void {
-  navigationRef.navigate(
-    'Tabs',
-    {screen: 'SearchTab', params: {screen: 'Search', pop: true}},
-    {pop: true},
-  );
+/** Shows a tab's first screen, closing any screen above it. */
+function openTabRoot(tab: TabName, screen: 'Search' | 'Library' | 'Profile'): void {
+  navigationRef.navigate('Tabs', {screen: tab, params: {screen, pop: true}}, {pop: true});
 }
+
+export const openSearch = (): void => openTabRoot('SearchTab', 'Search');
+export const openLibrary = (): void => openTabRoot('LibraryTab', 'Library');
+export const openProfile = (): void => openTabRoot('ProfileTab', 'Profile');

@@ -1,5 +1,5 @@
 import type {Locator, Page} from '@playwright/test';
-import {addToWatchlist, followSeries, markWatched} from '../support/library';
+import {addToWatchlist, editLibrary, followSeries, markWatched} from '../support/library';
 import {storeTestTitles} from '../support/titles';
 import {
   auditScreen,
@@ -128,6 +128,46 @@ test(
     await auditScreen(page, 'up-next');
   },
 );
+
+test('an Up next card opens the title at its episode, also late in a long season', async ({
+  page,
+  server,
+}) => {
+  const titleId = 'tt7000001';
+  const episodes = Array.from({length: 24}, (_, index) => ({
+    season: 1,
+    number: index + 1,
+    airDate: '2001-01-01',
+  }));
+  await storeTestTitles(server, [{id: titleId, name: 'Long', kind: 'series', episodes}]);
+  const member = await server.createMember();
+  await followSeries(member, titleId);
+  await editLibrary(
+    member,
+    episodes
+      .slice(0, 14)
+      .map(({season, number}) => ({
+        type: 'episode',
+        titleId,
+        season,
+        number,
+        fields: {watched: true},
+      })),
+  );
+  await openAsMember(page, member, '/');
+  await getButton(page, /^Long.*S1E15/).click();
+  await expect(getCheckbox(page, 'Watched S1E14 of Long')).toBeInViewport();
+  await expect(getCheckbox(page, 'Watched S1E15 of Long')).toBeInViewport();
+});
+
+test('a poster’s label includes its watched or watchlist mark', async ({page, server}) => {
+  const member = await server.createMember();
+  await markWatched(member, MATRIX_ID);
+  await addToWatchlist(member, 'tt0234215');
+  await openAsMember(page, member, '/person/Lkeanureeves');
+  await expect(getButton(page, 'The Matrix (1999), Watched')).toBeVisible();
+  await expect(getButton(page, 'The Matrix Reloaded (2003), On your watchlist')).toBeVisible();
+});
 
 test('a whole season is marked and unmarked at once', async ({page, server}) => {
   const member = await server.createMember();

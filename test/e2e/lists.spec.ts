@@ -4,6 +4,7 @@ import {
   getButton,
   getVisibleText,
   openAsMember,
+  openTab,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
 import {completeSignIn} from './support/signIn';
@@ -112,4 +113,14 @@ test('a list opens offline, read-only', async ({page, server}) => {
   await page.reload();
   await expect(getVisibleText(page, 'Offline – lists are read-only')).toBeVisible();
   await expect(getButton(page, 'Remove Saltlight')).toBeDisabled();
+});
+
+test('a list left open at sign-out becomes a sign-in prompt', async ({page, server}) => {
+  const {owner, list} = await createList(server);
+  await openAsMember(page, owner, `/lists/${list.id}`);
+  await openTab(page, 'Profile');
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await openTab(page, 'Library');
+  await expect(getVisibleText(page, 'Sign in to create a list or join one.')).toBeVisible();
 });

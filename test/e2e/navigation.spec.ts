@@ -31,6 +31,21 @@ test('a tap on the current tab returns to its first screen', async ({page}) => {
   await expect(page).toHaveURL('/');
 });
 
+test('in the split view, a tap on the current tab also scrolls its list to the top', async ({
+  page,
+}) => {
+  await page.setViewportSize(VIEWPORTS.tablet);
+  await page.goto('/title/tt0133093');
+  await page.getByRole('heading', {name: 'Underrated'}).scrollIntoViewIfNeeded();
+  await openTab(page, 'Home');
+  await expect(getButton(page, 'Tonight’s pick')).toBeInViewport();
+});
+
+test('a comparison with a title before 1980 says why it cannot open', async ({page}) => {
+  await page.goto('/compare/tt0068646');
+  await expect(getVisibleText(page, 'Outside the library')).toBeVisible();
+});
+
 test.describe('on a tablet', () => {
   test.use({viewport: VIEWPORTS.tablet});
 
@@ -53,6 +68,12 @@ test.describe('on a tablet', () => {
     await expect(page).toHaveURL('/title/tt0234215');
     await getButton(page, 'Back').click();
     await expect(page).toHaveURL('/search');
+  });
+
+  test('Compare opens beside the list', async ({page}) => {
+    await getButton(page, 'Compare').click();
+    await expect(page.getByRole('heading', {name: 'Compare'})).toBeInViewport();
+    await expect(page.getByRole('heading', {name: 'Search'})).toBeInViewport();
   });
 
   test('narrowing the window keeps the title open and the list behind it', async ({page}) => {

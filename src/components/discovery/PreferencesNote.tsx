@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {usePreferenceFilters} from '../../hooks/discoveryParams';
 import {joinDetails} from '../../i18n/format';
-import {openTab} from '../../navigation/rootNavigation';
+import {openProfile} from '../../navigation/rootNavigation';
 import {sizes, spacing} from '../../styles/theme';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
@@ -24,7 +24,7 @@ export function PreferencesNote(): ReactElement | null {
   return (
     <Touchable
       label={t('discovery.preferences.label', {summary})}
-      onPress={() => openTab('ProfileTab')}
+      onPress={openProfile}
       style={styles.note}>
       <Icon name="tune-variant" size={16} color="textMuted" />
       <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.summary}>

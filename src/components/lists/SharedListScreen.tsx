@@ -2,12 +2,14 @@ import type {SharedList} from '@foyer/core/lists/list';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useIsSignedIn} from '../../hooks/session';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
 import {hasErrorCode} from '../../services/api';
 import {Screen} from '../Screen';
 import {MessageState} from '../states/MessageState';
 import {QueryView} from '../states/QueryView';
 import {ListSkeleton} from '../states/Skeleton';
+import {GuestListsScreen} from './GuestListsScreen';
 
 interface SharedListScreenProps {
   query: UseQueryResult<SharedList>;
@@ -18,6 +20,9 @@ interface SharedListScreenProps {
 export function SharedListScreen({query, children}: SharedListScreenProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
+  if (!useIsSignedIn()) {
+    return <GuestListsScreen />;
+  }
   return (
     <Screen
       isNarrow

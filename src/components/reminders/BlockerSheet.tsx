@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {openTab} from '../../navigation/rootNavigation';
+import {openProfile} from '../../navigation/rootNavigation';
 import {showError} from '../../services/notices';
 import {getPlatform} from '../../services/platform';
 import {Button} from '../Button';
@@ -21,7 +21,7 @@ export function BlockerSheet({blocker, onDismiss}: BlockerSheetProps): ReactElem
     if (blocker === 'permissionDenied') {
       getPlatform().openSettings().catch(showError);
     } else {
-      openTab('ProfileTab');
+      openProfile();
     }
   };
   return (

@@ -5,16 +5,22 @@ import {ErrorState} from './ErrorState';
 interface QueryViewProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & {refetch(): unknown};
   skeleton: ReactNode;
+  ErrorComponent?: typeof ErrorState;
   children(data: Data): ReactNode;
 }
 
 /** Renders a query's data, else its error, else `skeleton`. Cached data outranks a failed refetch. */
-export function QueryView<Data>({query, skeleton, children}: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton,
+  ErrorComponent = ErrorState,
+  children,
+}: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) {
     return children(query.data);
   }
   return query.error ? (
-    <ErrorState error={query.error} onRetry={() => query.refetch()} />
+    <ErrorComponent error={query.error} onRetry={() => query.refetch()} />
   ) : (
     skeleton
   );

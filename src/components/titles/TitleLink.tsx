@@ -3,17 +3,18 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {Touchable as GestureTouchable} from 'react-native-gesture-handler';
+import {useTrackingStatus} from '../../hooks/library';
 import {cacheTitleCard} from '../../hooks/titles';
 import {formatTitleName} from '../../i18n/format';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
 import {usePosterMenu} from '../../store/posterMenu';
 import {PRESSED_OPACITY} from '../../styles/theme';
 
-export function useOpenTitle(): (title: TitleCard) => void {
+export function useOpenTitle(): (title: TitleCard, section?: 'seasons') => void {
   const navigation = useStackNavigation();
-  return title => {
+  return (title, section) => {
     cacheTitleCard(title);
-    navigation.push('Title', {id: title.id});
+    navigation.push('Title', {id: title.id, section});
   };
 }
 
@@ -37,12 +38,14 @@ export function TitleLink({
 }: TitleLinkProps): ReactElement {
   const {t} = useTranslation();
   const openTitle = useOpenTitle();
+  const status = useTrackingStatus(title.id);
+  const labelParts = [formatTitleName(title), description, status && t(`library.status.${status}`)];
   const openMenu = (): void => usePosterMenu.setState({title});
   return (
     <GestureTouchable
       accessible
       role="button"
-      accessibilityLabel={[formatTitleName(title), description].filter(Boolean).join(', ')}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       accessibilityActions={[{name: 'longpress', label: t('common.quickActions')}]}
       onAccessibilityAction={openMenu}
       activeOpacity={PRESSED_OPACITY}

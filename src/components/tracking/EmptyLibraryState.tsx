@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {syncLibrary} from '../../hooks/librarySync';
-import {openTab} from '../../navigation/rootNavigation';
+import {openSearch} from '../../navigation/rootNavigation';
 import {useLibrary} from '../../store/library';
 import {useSession} from '../../store/session';
 import type {IconName} from '../Icon';
@@ -37,7 +37,7 @@ export function EmptyLibraryState({
   }
   return (
     <MessageState
-      action={{label: t('library.collection.findTitles'), onPress: () => openTab('SearchTab')}}
+      action={{label: t('library.collection.findTitles'), onPress: openSearch}}
       {...messageProps}
     />
   );

@@ -1,25 +1,14 @@
-import type {LibraryTitle} from '@foyer/core/library/libraryTitle';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useLibrary} from '../../store/library';
+import {useTrackingStatus} from '../../hooks/library';
 import {colors, radii, spacing} from '../../styles/theme';
 import {Icon} from '../Icon';
 
 const STATUS_ICONS = {watched: 'check-bold', watchlist: 'bookmark'} as const;
 
-type TrackingStatus = keyof typeof STATUS_ICONS;
-
-// A viewing clears the watchlist flag, so a title with both is waiting for a rewatch.
-function getTrackingStatus(title: LibraryTitle | undefined): TrackingStatus | null {
-  if (title?.trackState.fields.onWatchlist) {
-    return 'watchlist';
-  }
-  return title?.viewings.length ? 'watched' : null;
-}
-
-/** A mark in a poster's corner. It re-renders only when its own title's status changes. */
+/** A mark in a poster's corner. TitleLink says the same to screen readers. */
 export function TrackingBadge({titleId}: {titleId: string}): ReactElement | null {
-  const status = useLibrary(state => getTrackingStatus(state.view.titles.get(titleId)));
+  const status = useTrackingStatus(titleId);
   if (!status) {
     return null;
   }

@@ -46,7 +46,7 @@ export function WatchedTile({title, onPress}: TileProps): ReactElement {
   const count = useLibraryTitle(title).viewings.length;
   return (
     <ActionTile
-      label={count > 1 ? t('library.watchedRepeatedly', {count}) : t('library.watched')}
+      label={count > 1 ? t('library.watchedRepeatedly', {count}) : t('library.status.watched')}
       aria-label={t('library.watchedState', {count})}
       accessibilityHint={t('library.watchedHint')}
       icon={count > 0 ? 'check-bold' : 'check'}

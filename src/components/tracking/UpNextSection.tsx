@@ -13,7 +13,7 @@ import {Carousel} from '../Carousel';
 import {Section} from '../Section';
 import {Text} from '../Text';
 import {Poster} from '../titles/Poster';
-import {TitleLink} from '../titles/TitleLink';
+import {TitleLink, useOpenTitle} from '../titles/TitleLink';
 import {ROW_POSTER_WIDTH} from '../titles/TitleRow';
 import {EpisodeCheckbox} from './EpisodeCheckbox';
 import {PercentBar} from './PercentBar';
@@ -24,6 +24,7 @@ const NEXT_CARD_INSET = 24;
 
 function UpNextCard({upNext, width}: {upNext: UpNext; width: number}): ReactElement {
   const {t} = useTranslation();
+  const openTitle = useOpenTitle();
   const {card, episode, progress} = upNext;
   const episodeLabel = joinDetails([getEpisodeCode(episode), episode.name]);
   return (
@@ -31,6 +32,7 @@ function UpNextCard({upNext, width}: {upNext: UpNext; width: number}): ReactElem
       <TitleLink
         title={card}
         description={t('library.upNext.label', {episode: episodeLabel, percent: progress.percent})}
+        onPress={() => openTitle(card, 'seasons')}
         style={styles.link}>
         <Poster title={card} width={ROW_POSTER_WIDTH} />
         <View style={styles.text}>

@@ -9,7 +9,7 @@ export const discovery = {
     tonightsPick: 'Tonight’s pick',
     groupPick: 'Pick for us',
     emptyTitle: 'Nothing to show yet',
-    emptyMessage: 'Titles appear here as the library grows. Pull down to check again.',
+    emptyMessage: 'Titles appear here as the catalogue grows. Pull down to check again.',
   },
   rows: {
     bestKnown: {title: 'Best known of {{years}}', rule: 'The latest releases, ranked by votes'},
@@ -62,7 +62,8 @@ export const discovery = {
     together: '{{duration}} together',
     another: 'Suggest another',
     emptyTitle: 'No second feature yet',
-    emptyMessage: 'Nothing in the library pairs well with this title. Spin can pick one at random.',
+    emptyMessage:
+      'Nothing in the catalogue pairs well with this title. Spin can pick one at random.',
   },
   compare: {
     search: 'Compare {{name}} with…',

@@ -1,7 +1,7 @@
 export const library = {
   title: 'Library',
   flags: {onWatchlist: 'Watchlist', favorite: 'Favorite', following: 'Follow'},
-  watched: 'Watched',
+  status: {watchlist: 'On your watchlist', watched: 'Watched'},
   watchedRepeatedly: 'Watched ×{{count}}',
   watchedState_zero: 'Mark watched',
   watchedState_one: 'Watched once',
@@ -13,7 +13,6 @@ export const library = {
   titleCount_other: '{{count, number}} titles',
   viewingCount_one: '{{count}} viewing',
   viewingCount_other: '{{count, number}} viewings',
-  watchlistPreview: 'On your watchlist',
   lists: 'Lists',
   savedSearches: 'Saved searches',
   newMatches_one: '{{count}} new match',
@@ -90,7 +89,7 @@ export const library = {
     },
     following: {
       title: 'Following',
-      emptyTitle: 'You follow no series yet',
+      emptyTitle: 'No series followed yet',
       emptyMessage: 'Tap Follow on a series to see its next episode on Home.',
     },
   },
@@ -106,7 +105,8 @@ export const library = {
   },
   review: {
     title: 'Year in review',
-    viewings: 'Viewings',
+    viewings_one: 'Viewing',
+    viewings_other: 'Viewings',
     hours: 'Hours watched',
     ratings: 'Your ratings',
     noRatings: 'Rate what you watched to see how your stars spread.',

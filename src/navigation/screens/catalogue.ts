@@ -1,14 +1,14 @@
 import {CreditsScreen} from '../../screens/Credits/CreditsScreen';
 import {EpisodesScreen} from '../../screens/Episodes/EpisodesScreen';
-import {NotFoundScreen} from '../../screens/NotFound/NotFoundScreen';
 import {PersonScreen, StudioScreen} from '../../screens/Filmography/FilmographyScreen';
 import {SharedTitlesScreen} from '../../screens/Filmography/SharedTitlesScreen';
+import {NotFoundScreen} from '../../screens/NotFound/NotFoundScreen';
 import {TitleScreen} from '../../screens/Title/TitleScreen';
 import {WatchSettingsScreen} from '../../screens/WatchSettings/WatchSettingsScreen';
 import type {ScreenDefinitions} from '../screenDefinition';
 
 export type CatalogueRoutes = {
-  Title: {id: string};
+  Title: {id: string; section?: 'seasons'};
   Credits: {id: string};
   Episodes: {id: string; season: string};
   Person: {id: string};

@@ -1,8 +1,8 @@
-import {HomeScreen} from '../../screens/Home/HomeScreen';
-import {ComingSoonScreen} from '../../screens/ComingSoon/ComingSoonScreen';
 import {BrowseScreen} from '../../screens/Browse/BrowseScreen';
-import {DoubleBillScreen} from '../../screens/DoubleBill/DoubleBillScreen';
+import {ComingSoonScreen} from '../../screens/ComingSoon/ComingSoonScreen';
 import {CompareScreen} from '../../screens/Compare/CompareScreen';
+import {DoubleBillScreen} from '../../screens/DoubleBill/DoubleBillScreen';
+import {HomeScreen} from '../../screens/Home/HomeScreen';
 import {SpinScreen} from '../../screens/Spin/SpinScreen';
 import type {ScreenDefinitions} from '../screenDefinition';
 
@@ -20,6 +20,6 @@ export const DISCOVERY_SCREENS: ScreenDefinitions<DiscoveryRoutes> = {
   ComingSoon: {component: ComingSoonScreen, path: 'coming-soon', tab: 'ComingSoonTab'},
   Browse: {component: BrowseScreen, path: 'browse'},
   Spin: {component: SpinScreen, path: 'spin'},
-  DoubleBill: {component: DoubleBillScreen, path: 'double-bill/:id'},
-  Compare: {component: CompareScreen, path: 'compare/:id'},
+  DoubleBill: {component: DoubleBillScreen, path: 'double-bill/:id', isDetail: true},
+  Compare: {component: CompareScreen, path: 'compare/:id', isDetail: true},
 };

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {TitleQueryView} from '../../components/detail/TitleQueryView';
 import {Screen} from '../../components/Screen';
-import {QueryView} from '../../components/states/QueryView';
-import {ListSkeleton} from '../../components/states/Skeleton';
 import {useTitleQuery} from '../../hooks/titles';
 import type {ScreenProps} from '../../navigation/routes';
 import {Comparison} from './Comparison';
@@ -26,7 +25,7 @@ export function CompareScreen({route, navigation}: ScreenProps<'Compare'>): Reac
           />
         ) : null
       }>
-      <QueryView query={useTitleQuery(id)} skeleton={<ListSkeleton />}>
+      <TitleQueryView query={useTitleQuery(id)}>
         {title =>
           otherId ? (
             <Comparison first={title} secondId={otherId} />
@@ -34,7 +33,7 @@ export function CompareScreen({route, navigation}: ScreenProps<'Compare'>): Reac
             <TitlePicker first={title} onPick={setOtherId} />
           )
         }
-      </QueryView>
+      </TitleQueryView>
     </Screen>
   );
 }

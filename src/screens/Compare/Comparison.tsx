@@ -2,10 +2,9 @@ import type {TitlePage} from '@foyer/core/catalogue/titlePage';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {TitleQueryView} from '../../components/detail/TitleQueryView';
 import {ScreenScroll} from '../../components/ScreenScroll';
 import {Section} from '../../components/Section';
-import {QueryView} from '../../components/states/QueryView';
-import {ListSkeleton} from '../../components/states/Skeleton';
 import {Text} from '../../components/Text';
 import {useRowPosterWidth} from '../../components/titles/PosterRow';
 import {PosterTile} from '../../components/titles/PosterTile';
@@ -47,9 +46,9 @@ function ComparisonTable({first, second}: {first: TitlePage; second: TitlePage})
 
 export function Comparison({first, secondId}: {first: TitlePage; secondId: string}): ReactElement {
   return (
-    <QueryView query={useTitleQuery(secondId)} skeleton={<ListSkeleton />}>
+    <TitleQueryView query={useTitleQuery(secondId)}>
       {second => <ComparisonTable first={first} second={second} />}
-    </QueryView>
+    </TitleQueryView>
   );
 }
 

@@ -5,14 +5,13 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {CreditTile} from '../../components/detail/CreditTile';
+import {TitleQueryView} from '../../components/detail/TitleQueryView';
 import {SearchField} from '../../components/forms/SearchField';
 import {Screen} from '../../components/Screen';
 import {ScreenList} from '../../components/ScreenList';
 import {Section} from '../../components/Section';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {MessageState} from '../../components/states/MessageState';
-import {QueryView} from '../../components/states/QueryView';
-import {ListSkeleton} from '../../components/states/Skeleton';
 import {Text} from '../../components/Text';
 import type {RefreshHandler} from '../../components/useRefreshControl';
 import {useTitleQuery} from '../../hooks/titles';
@@ -94,9 +93,9 @@ export function CreditsScreen({route}: ScreenProps<'Credits'>): ReactElement {
   const query = useTitleQuery(route.params.id);
   return (
     <Screen title={query.data?.name ?? t('title.cast.all')}>
-      <QueryView query={query} skeleton={<ListSkeleton />}>
+      <TitleQueryView query={query}>
         {title => <CreditList title={title} onRefresh={query.refetch} />}
-      </QueryView>
+      </TitleQueryView>
     </Screen>
   );
 }

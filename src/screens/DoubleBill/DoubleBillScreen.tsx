@@ -5,14 +5,13 @@ import {addMinutes} from 'date-fns/addMinutes';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {TitleQueryView} from '../../components/detail/TitleQueryView';
 import {PickCard} from '../../components/discovery/PickHero';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {ScreenScroll} from '../../components/ScreenScroll';
 import {Section} from '../../components/Section';
 import {MessageState} from '../../components/states/MessageState';
-import {QueryView} from '../../components/states/QueryView';
-import {ListSkeleton} from '../../components/states/Skeleton';
 import {TitleRow} from '../../components/titles/TitleRow';
 import {useCurrentMinute, useToday} from '../../hooks/clock';
 import {usePreferences} from '../../hooks/preferences';
@@ -87,7 +86,7 @@ export function DoubleBillScreen({route}: ScreenProps<'DoubleBill'>): ReactEleme
   const {t} = useTranslation();
   return (
     <Screen isNarrow title={t('title.doubleBill')}>
-      <QueryView query={useTitleQuery(route.params.id)} skeleton={<ListSkeleton rowCount={2} />}>
+      <TitleQueryView query={useTitleQuery(route.params.id)}>
         {first => (
           <ScreenScroll>
             <Section isFullWidth title={t('discovery.doubleBill.first')}>
@@ -96,7 +95,7 @@ export function DoubleBillScreen({route}: ScreenProps<'DoubleBill'>): ReactEleme
             <SecondFeature first={first} />
           </ScreenScroll>
         )}
-      </QueryView>
+      </TitleQueryView>
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import type {TitlePage} from '@foyer/core/catalogue/titlePage';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {TitleQueryView} from '../../components/detail/TitleQueryView';
 import {EpisodeRow} from '../../components/episodes/EpisodeRow';
 import {formatSeasonName, SeasonPicker} from '../../components/episodes/SeasonPicker';
 import {Screen} from '../../components/Screen';
@@ -14,6 +16,7 @@ import {useToday} from '../../hooks/clock';
 import {useSeasonQuery, useTitleQuery} from '../../hooks/titles';
 import {joinDetails} from '../../i18n/format';
 import type {ScreenProps} from '../../navigation/routes';
+import {spacing} from '../../styles/theme';
 
 function EpisodeList({title, season}: {title: TitlePage; season: number}): ReactElement {
   const {t} = useTranslation();
@@ -45,18 +48,20 @@ export function EpisodesScreen({route, navigation}: ScreenProps<'Episodes'>): Re
   const season = Number(route.params.season);
   return (
     <Screen title={joinDetails([query.data?.name, formatSeasonName(season)])}>
-      <QueryView query={query} skeleton={<ListSkeleton />}>
+      <TitleQueryView query={query}>
         {title => (
-          <>
+          <View style={styles.body}>
             <SeasonPicker
               seasons={title.series?.seasons ?? []}
               selectedSeason={season}
               onSelect={number => navigation.setParams({season: String(number)})}
             />
             <EpisodeList key={season} title={title} season={season} />
-          </>
+          </View>
         )}
-      </QueryView>
+      </TitleQueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({body: {flex: 1, gap: spacing.sm}});

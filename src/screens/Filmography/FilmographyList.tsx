@@ -36,6 +36,7 @@ const EntryRow = memo(function EntryRow({
 }): ReactElement {
   const {titleId, roles, character, isOutsideLibrary, ...card} = entry;
   const part = formatPart(entry);
+  const upcomingLabel = isUpcoming(entry, today) && t('filmography.upcoming');
   if (isOutsideLibrary) {
     return (
       <View style={styles.outsideRow}>
@@ -55,13 +56,13 @@ const EntryRow = memo(function EntryRow({
     );
   }
   return (
-    <TitleRow title={{...card, id: titleId}} description={part}>
+    <TitleRow title={{...card, id: titleId}} description={joinDetails([part, upcomingLabel])}>
       {part ? (
         <Text variant="detail" color="textSecondary" numberOfLines={2}>
           {part}
         </Text>
       ) : null}
-      {isUpcoming(entry, today) && <Badge color="cyan" label={t('filmography.upcoming')} />}
+      {upcomingLabel && <Badge color="cyan" label={upcomingLabel} />}
     </TitleRow>
   );
 });

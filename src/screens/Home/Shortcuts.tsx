@@ -47,10 +47,11 @@ const styles = StyleSheet.create({
   shortcut: {
     ...glassSurface,
     flexGrow: 1,
-    minWidth: 96,
     alignItems: 'center',
     gap: 6,
-    padding: spacing.md,
+    minWidth: 60,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.md,
     borderRadius: radii.lg,
   },
 });

@@ -11,7 +11,7 @@ import {MessageState} from '../../components/states/MessageState';
 import {QueryView} from '../../components/states/QueryView';
 import {Skeleton, SkeletonBlock} from '../../components/states/Skeleton';
 import {useImportMutation, useImportPreviewQuery} from '../../hooks/imports';
-import {openTab} from '../../navigation/rootNavigation';
+import {openLibrary} from '../../navigation/rootNavigation';
 import {hasErrorCode, type RequestError} from '../../services/api';
 import type {PickedFile} from '../../services/platform';
 import {AddedCounts} from './AddedCounts';
@@ -79,11 +79,7 @@ export function FileImport({file, onClose}: {file: PickedFile; onClose(): void})
       <>
         <Section title={t('imports.doneTitle')}>
           <AddedCounts report={importFile.data} />
-          <Button
-            variant="primary"
-            label={t('imports.openLibrary')}
-            onPress={() => openTab('LibraryTab')}
-          />
+          <Button variant="primary" label={t('imports.openLibrary')} onPress={openLibrary} />
           {closeButton}
         </Section>
         <UnmatchedSection rows={importFile.data.unmatched} />

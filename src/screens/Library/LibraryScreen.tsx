@@ -80,7 +80,7 @@ export function LibraryScreen(): ReactElement {
         {watchlistCards.length > 0 && (
           <Section
             isFullWidth
-            title={t('library.watchlistPreview')}
+            title={t('library.status.watchlist')}
             action={{
               label: t('common.seeAll'),
               onPress: () => navigation.push('Collection', {name: 'watchlist'}),

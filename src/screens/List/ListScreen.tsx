@@ -12,7 +12,7 @@ import {Text} from '../../components/Text';
 import {TitleRow} from '../../components/titles/TitleRow';
 import {useIsOnline} from '../../hooks/connection';
 import {useListItemMutation, useListQuery} from '../../hooks/lists';
-import {openTab} from '../../navigation/rootNavigation';
+import {openSearch} from '../../navigation/rootNavigation';
 import {LINK_PREFIX, type ScreenProps} from '../../navigation/routes';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
 import {runAsMember} from '../../services/memberActions';
@@ -47,11 +47,15 @@ function ItemRow({listId, item}: {listId: string; item: ListItem}): ReactElement
   const isOnline = useIsOnline();
   const {mutate, isPending} = useListItemMutation();
   const {title, addedByName} = item;
+  const attribution = t('lists.items.addedBy', {
+    name: addedByName ?? t('lists.items.formerMember'),
+  });
   const removeItem = (): void =>
     mutate({listId, titleId: title.id, isOnList: false}, {onError: showError});
   return (
     <TitleRow
       title={title}
+      description={attribution}
       trailing={
         <IconButton
           icon="minus"
@@ -61,7 +65,7 @@ function ItemRow({listId, item}: {listId: string; item: ListItem}): ReactElement
         />
       }>
       <Text variant="detail" color="textSecondary" numberOfLines={1}>
-        {t('lists.items.addedBy', {name: addedByName ?? t('lists.items.formerMember')})}
+        {attribution}
       </Text>
     </TitleRow>
   );
@@ -84,7 +88,7 @@ export function ListScreen({route}: ScreenProps<'List'>): ReactElement {
               icon="playlist-plus"
               title={t('lists.items.emptyTitle')}
               message={t('lists.items.emptyMessage')}
-              action={{label: t('lists.items.find'), onPress: () => openTab('SearchTab')}}
+              action={{label: t('lists.items.find'), onPress: openSearch}}
             />
           }
         />

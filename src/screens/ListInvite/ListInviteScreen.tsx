@@ -34,6 +34,7 @@ export function ListInviteScreen({route, navigation}: ScreenProps<'ListInvite'>)
             icon="link-off"
             title={t('lists.invite.invalid')}
             message={t('lists.invite.invalidMessage')}
+            action={{label: t('lists.showLists'), onPress: () => navigation.popTo('Lists')}}
           />
         ) : (
           <QueryView query={query} skeleton={<ListSkeleton rowCount={1} />}>

@@ -5,12 +5,12 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {SingleFieldForm} from '../../components/forms/SingleFieldForm';
 import {ListRow} from '../../components/ListRow';
+import {GuestListsScreen} from '../../components/lists/GuestListsScreen';
 import {Screen} from '../../components/Screen';
 import {ScreenList} from '../../components/ScreenList';
 import {Sheet} from '../../components/Sheet';
 import {MessageState} from '../../components/states/MessageState';
 import {QueryView} from '../../components/states/QueryView';
-import {SignInPrompt} from '../../components/states/SignInPrompt';
 import {ListSkeleton} from '../../components/states/Skeleton';
 import {Poster} from '../../components/titles/Poster';
 import {ROW_POSTER_WIDTH} from '../../components/titles/TitleRow';
@@ -82,11 +82,7 @@ export function ListsScreen(): ReactElement {
   };
 
   if (!isSignedIn) {
-    return (
-      <Screen title={t('lists.title')}>
-        <SignInPrompt title={t('lists.signInTitle')} message={t('lists.signInMessage')} />
-      </Screen>
-    );
+    return <GuestListsScreen />;
   }
   return (
     <Screen isNarrow title={t('lists.title')} offlineMessage={t('lists.offline')}>

@@ -18,6 +18,7 @@ import {LINK_PREFIX, type ScreenProps} from '../../navigation/routes';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
 import {getErrorMessage} from '../../services/api';
 import {type RoundToken, useRoundTokens} from '../../store/roundTokens';
+import {NotFoundScreen} from '../NotFound/NotFoundScreen';
 import {PeopleSection} from './PeopleSection';
 import {TitleSummary} from './TitleSummary';
 import {
@@ -118,13 +119,15 @@ function JoinedRound({roundToken}: {roundToken: RoundToken}): ReactElement {
 
 export function RoundScreen({route, navigation}: ScreenProps<'Round'>): ReactElement {
   const {t} = useTranslation();
-  const code = roundCodeSchema.safeParse(route.params.code).data ?? route.params.code;
+  const code = roundCodeSchema.safeParse(route.params.code).data;
   const {tokens, isRestored} = useRoundTokens();
   const roundToken = tokens.find(stored => stored.code === code);
 
   // On iOS a swipe to the right would otherwise go back instead of voting yes.
   useEffect(() => navigation.setOptions({fullScreenGestureEnabled: false}), [navigation]);
-
+  if (!code) {
+    return <NotFoundScreen />;
+  }
   return (
     <Screen isNarrow title={t('rounds.title')} offlineMessage={t('rounds.offline')}>
       <ScreenScroll>

@@ -12,7 +12,7 @@ import {formatScore, getScoreSourceName} from '../../i18n/scores';
 import {openExternalUrl} from '../../services/externalLinks';
 import {type ColorName, colors, spacing} from '../../styles/theme';
 
-const MIN_SCORE_WIDTH = 62;
+const MIN_SCORE_WIDTH = 56;
 
 const SCALES: Record<ScoreSource, {maximum: number; color: ColorName}> = {
   'Internet Movie Database': {maximum: 10, color: 'warning'},

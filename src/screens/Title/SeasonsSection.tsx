@@ -1,9 +1,9 @@
-import type {SeriesOutline} from '@foyer/core/catalogue/episodes';
+import type {Episode, SeriesOutline} from '@foyer/core/catalogue/episodes';
 import type {TitlePage} from '@foyer/core/catalogue/titlePage';
 import {listUpNext} from '@foyer/core/library/upNext';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {EpisodeRow} from '../../components/episodes/EpisodeRow';
 import {listSeasonNumbers, SeasonPicker} from '../../components/episodes/SeasonPicker';
@@ -15,13 +15,28 @@ import {useToday} from '../../hooks/clock';
 import {useLibraryTitle} from '../../hooks/library';
 import {useSeasonQuery} from '../../hooks/titles';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
+import {spacing} from '../../styles/theme';
 import {EpisodeScoreGrid} from './EpisodeScoreGrid';
 
 /** A longer season shows a preview here and opens in the virtualized Episodes screen. */
 const MAX_INLINE_EPISODE_COUNT = 13;
 const PREVIEW_EPISODE_COUNT = 8;
 
-function SeasonEpisodes({title, season}: {title: TitlePage; season: number}): ReactElement {
+/** Returns the episodes from the one before `nextNumber`, or from the first without it. */
+function selectPreviewEpisodes(episodes: Episode[], nextNumber?: number): Episode[] {
+  const nextIndex = episodes.findIndex(episode => episode.number === nextNumber);
+  const startIndex = Math.min(Math.max(nextIndex - 1, 0), episodes.length - PREVIEW_EPISODE_COUNT);
+  return episodes.slice(startIndex, startIndex + PREVIEW_EPISODE_COUNT);
+}
+
+interface SeasonEpisodesProps {
+  title: TitlePage;
+  season: number;
+  /** The number of the Up next episode, when it is in this season. */
+  nextNumber?: number;
+}
+
+function SeasonEpisodes({title, season, nextNumber}: SeasonEpisodesProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const today = useToday();
@@ -29,13 +44,14 @@ function SeasonEpisodes({title, season}: {title: TitlePage; season: number}): Re
     <QueryView query={useSeasonQuery(title.id, season)} skeleton={<ListSkeleton />}>
       {({episodes}) => {
         const isLong = episodes.length > MAX_INLINE_EPISODE_COUNT;
+        const shownEpisodes = isLong ? selectPreviewEpisodes(episodes, nextNumber) : episodes;
         return (
           <>
             <Section>
               <SeasonProgress title={title} episodes={episodes} />
             </Section>
             <View>
-              {(isLong ? episodes.slice(0, PREVIEW_EPISODE_COUNT) : episodes).map(episode => (
+              {shownEpisodes.map(episode => (
                 <EpisodeRow key={episode.number} title={title} episode={episode} today={today} />
               ))}
             </View>
@@ -56,31 +72,43 @@ function SeasonEpisodes({title, season}: {title: TitlePage; season: number}): Re
   );
 }
 
+interface SeasonsSectionProps {
+  title: TitlePage;
+  series: SeriesOutline;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
 export function SeasonsSection({
   title,
   series,
-}: {
-  title: TitlePage;
-  series: SeriesOutline;
-}): ReactElement | null {
+  onLayout,
+}: SeasonsSectionProps): ReactElement | null {
   const {t} = useTranslation();
   const [upNext] = listUpNext([useLibraryTitle(title)], useToday());
-  const [selectedSeason, setSelectedSeason] = useState(upNext?.episode.season);
+  // The value at mount is kept, so that rows do not move while the user ticks them.
+  const [nextEpisode] = useState(upNext?.episode);
+  const [selectedSeason, setSelectedSeason] = useState(nextEpisode?.season);
   const season = selectedSeason ?? listSeasonNumbers(series.seasons)[0];
   if (season === undefined) {
     return null;
   }
   return (
-    <>
+    <View onLayout={onLayout} style={styles.sections}>
       <Section isFullWidth title={t('title.episodes.title')}>
         <SeasonPicker
           seasons={series.seasons}
           selectedSeason={season}
           onSelect={setSelectedSeason}
         />
-        <SeasonEpisodes title={title} season={season} />
+        <SeasonEpisodes
+          title={title}
+          season={season}
+          nextNumber={nextEpisode?.season === season ? nextEpisode.number : undefined}
+        />
       </Section>
       <EpisodeScoreGrid seasons={series.seasons} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({sections: {gap: spacing.xl}});

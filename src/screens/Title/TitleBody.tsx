@@ -1,6 +1,7 @@
 import type {TitlePage} from '@foyer/core/catalogue/titlePage';
 import {memo, type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {LayoutChangeEvent} from 'react-native';
 import {Columns} from '../../components/detail/Columns';
 import {SourceLinks} from '../../components/detail/SourceLinks';
 import {Section} from '../../components/Section';
@@ -37,13 +38,20 @@ function TitleSources({title}: {title: TitlePage}): ReactElement {
   );
 }
 
-function LowerSections({title}: {title: TitlePage}): ReactElement {
+interface TitleBodyProps {
+  title: TitlePage;
+  onSeasonsLayout(event: LayoutChangeEvent): void;
+}
+
+function LowerSections({title, onSeasonsLayout}: TitleBodyProps): ReactElement {
   const factGroups = listFactGroups(title);
   return (
     <>
       <PastViewings title={title} />
       <CastSection title={title} />
-      {title.series && <SeasonsSection title={title} series={title.series} />}
+      {title.series && (
+        <SeasonsSection title={title} series={title.series} onLayout={onSeasonsLayout} />
+      )}
       <FranchiseSection title={title} />
       <StudiosSection studios={title.studios} />
       <Columns>
@@ -72,14 +80,14 @@ const UpperSections = memo(function UpperSections({title}: {title: TitlePage}): 
   );
 });
 
-export function TitleBody({title}: {title: TitlePage}): ReactElement {
+export function TitleBody({title, onSeasonsLayout}: TitleBodyProps): ReactElement {
   // The lower sections render in a second, interruptible pass, after the first screenful paints.
   const showsLowerSections = useDeferredValue(true, false);
   return (
     <>
       <OfflineBanner />
       <UpperSections title={title} />
-      {showsLowerSections && <LowerSections title={title} />}
+      {showsLowerSections && <LowerSections title={title} onSeasonsLayout={onSeasonsLayout} />}
     </>
   );
 }

@@ -44,7 +44,7 @@ function ReviewSections({review}: {review: YearReview}): ReactElement {
       <Section>
         <View style={styles.statistics}>
           <Statistic
-            label={t('library.review.viewings')}
+            label={t('library.review.viewings', {count: viewingCount})}
             value={viewingCount.toLocaleString()}
             color="success"
           />
