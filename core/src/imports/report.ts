@@ -93,6 +93,7 @@ export const importReportSchema = pendingImportSchema.extend({
   added: importCountsSchema,
   skippedRowCount: z.number().describe('Matched rows that add nothing to the library.'),
   example: importRowSchema.optional().describe('A matched row that shows the effect of `options`.'),
+  ignoredNoteCount: z.number().describe('Notes that have no viewing of their own to hold them.'),
   ignoredFiles: z.array(z.string()).describe('Members of a ZIP that are not imported.'),
   ignoredColumns: z.array(z.string()).describe('Unknown headers in a file of the generic format.'),
 });

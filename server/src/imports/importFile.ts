@@ -17,7 +17,7 @@ import {readImportFile} from './readFile';
 
 type RowsOutcome = Pick<
   ImportReport,
-  'added' | 'skippedRowCount' | 'pendingRowCount' | 'example' | 'unmatched'
+  'added' | 'skippedRowCount' | 'ignoredNoteCount' | 'pendingRowCount' | 'example' | 'unmatched'
 >;
 
 async function importRows(
@@ -32,7 +32,7 @@ async function importRows(
     row.reason === 'not_found' && row.imdbId !== undefined && isAnyProviderEnabled(context);
   const pendingRows = unmatched.filter(canFetchTitle);
 
-  const {added, skippedRowCount} = preview
+  const {added, skippedRowCount, ignoredNoteCount} = preview
     ? await previewRows(db, userId, matched, clock.now())
     : await db.transaction().execute(async transaction => {
         const plan = await applyRows(transaction, userId, matched, clock.now());
@@ -43,6 +43,7 @@ async function importRows(
   return {
     added,
     skippedRowCount,
+    ignoredNoteCount,
     pendingRowCount: pendingRows.length,
     example: matched.find(row => row.rating) ?? matched.find(row => row.watchedOn),
     unmatched: unmatched.filter(row => !canFetchTitle(row)),

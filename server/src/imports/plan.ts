@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {Day} from '@foyer/core/dates';
 import type {EpisodeNumber, ImportCounts} from '@foyer/core/imports/report';
 import {getRecordKey} from '@foyer/core/library/merge';
 import type {LibraryChange, LibraryRecord, TrackFields, Viewing} from '@foyer/core/library/records';
@@ -6,11 +7,14 @@ import {groupBy, partition} from 'es-toolkit';
 import type {MatchedRow} from './matching';
 
 const TRACK_FLAGS = ['onWatchlist', 'favorite', 'following'] as const;
+/** Undated viewings differ only by their notes. The limit bounds the comparisons per row. */
+const MAX_UNDATED_VIEWINGS_PER_TITLE = 100;
 
 export interface ImportPlan {
   changes: LibraryChange[];
   added: ImportCounts;
   skippedRowCount: number;
+  ignoredNoteCount: number;
 }
 
 type KnownViewing = Pick<Viewing, 'note'> & {entryId: string};
@@ -19,13 +23,21 @@ type KnownViewing = Pick<Viewing, 'note'> & {entryId: string};
 interface PlanState extends ImportPlan {
   now: number;
   trackFieldsByTitle: Map<string, Partial<TrackFields>>;
-  viewingsByKey: Map<string, KnownViewing>;
+  viewingsByKey: Map<string, KnownViewing[]>;
   watchedTitleIds: Set<string>;
   isWatchedByEpisodeKey: Map<string, boolean>;
 }
 
-function getViewingKey(titleId: string, watchedOn: string | null): string {
-  return `${titleId}/${watchedOn}`;
+/** Returns the mutable list of a title's viewings on one day, or of its undated ones. */
+function getViewings(
+  state: PlanState,
+  titleId: string,
+  watchedOn: Day | null = null,
+): KnownViewing[] {
+  const key = `${titleId}/${watchedOn}`;
+  const viewings = state.viewingsByKey.get(key) ?? [];
+  state.viewingsByKey.set(key, viewings);
+  return viewings;
 }
 
 function createPlanState(records: LibraryRecord[], now: number): PlanState {
@@ -43,6 +55,7 @@ function createPlanState(records: LibraryRecord[], now: number): PlanState {
       episodes: 0,
     },
     skippedRowCount: 0,
+    ignoredNoteCount: 0,
     trackFieldsByTitle: new Map(),
     viewingsByKey: new Map(),
     watchedTitleIds: new Set(),
@@ -55,10 +68,7 @@ function createPlanState(records: LibraryRecord[], now: number): PlanState {
       state.isWatchedByEpisodeKey.set(getRecordKey(record), record.fields.watched);
     } else if (!record.fields.deleted) {
       const {titleId, entryId, fields} = record;
-      state.viewingsByKey.set(getViewingKey(titleId, fields.watchedOn), {
-        entryId,
-        note: fields.note,
-      });
+      getViewings(state, titleId, fields.watchedOn).push({entryId, note: fields.note});
       state.watchedTitleIds.add(titleId);
     }
   }
@@ -92,23 +102,32 @@ function planViewing(state: PlanState, row: MatchedRow): void {
   if (!row.isWatched || (onlyMarksWatched && state.watchedTitleIds.has(titleId))) {
     return;
   }
-  const key = getViewingKey(titleId, watchedOn);
-  const duplicate = state.viewingsByKey.get(key);
-  // Letterboxd's reviews repeat its diary rows, so a duplicate may still supply a missing note.
-  if (duplicate && (duplicate.note || !note)) {
+  const viewings = getViewings(state, titleId, watchedOn);
+  if (viewings.some(viewing => !note || viewing.note === note)) {
     return;
   }
-  const entryId = duplicate?.entryId ?? randomUUID();
-  const fields = duplicate ? {note} : {watchedOn, rating, note};
-  state.changes.push({type: 'diary', titleId, entryId, source: 'import', at: state.now, fields});
-  state.viewingsByKey.set(key, {entryId, note});
-  state.watchedTitleIds.add(titleId);
-  if (!duplicate) {
-    state.added[watchedOn ? 'viewings' : 'undatedViewings'] += 1;
-  }
-  if (note) {
+  const change = {type: 'diary', titleId, source: 'import', at: state.now} as const;
+  const viewingWithoutNote = viewings.find(viewing => !viewing.note);
+  if (viewingWithoutNote) {
+    // Letterboxd's reviews repeat its diary rows, so a duplicate may still supply a missing note.
+    state.changes.push({...change, entryId: viewingWithoutNote.entryId, fields: {note}});
+    viewingWithoutNote.note = note;
     state.added.notes += 1;
+  } else if (viewings.length < (watchedOn ? 1 : MAX_UNDATED_VIEWINGS_PER_TITLE)) {
+    const entryId = randomUUID();
+    state.changes.push({...change, entryId, fields: {watchedOn, rating, note}});
+    viewings.push({entryId, note});
+    state.watchedTitleIds.add(titleId);
+    state.added[watchedOn ? 'viewings' : 'undatedViewings'] += 1;
+    state.added.notes += note ? 1 : 0;
   }
+}
+
+function hasIgnoredNote(state: PlanState, {titleId, watchedOn, note}: MatchedRow): boolean {
+  return (
+    note !== undefined &&
+    !getViewings(state, titleId, watchedOn).some(viewing => viewing.note === note)
+  );
 }
 
 function planEpisode(state: PlanState, row: MatchedRow, {season, number}: EpisodeNumber): void {
@@ -173,6 +192,9 @@ export function planImport(
     }
     if (state.changes.length === changeCount) {
       state.skippedRowCount += 1;
+    }
+    if (hasIgnoredNote(state, row)) {
+      state.ignoredNoteCount += 1;
     }
   }
   return state;

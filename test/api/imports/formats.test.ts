@@ -44,6 +44,25 @@ describe('the plain CSV', () => {
     expect(library.ratings).toEqual({'E.T. (1982)': 2});
   });
 
+  test('the report says when a note has no viewing to hold it', async () => {
+    const {report} = await importFile(['imdbID,Rating,Note', 'tt0083866,4,Loved it']);
+    expect(report.ignoredNoteCount).toBe(1);
+  });
+
+  test('the report says when a skipped duplicate has another note', async () => {
+    const rows = ['tt0083866,2019-07-04,Matinee', 'tt0083866,2019-07-04,Late show'];
+    expect((await importFile(['imdbID,WatchedDate,Note', ...rows])).report.ignoredNoteCount).toBe(
+      1,
+    );
+  });
+
+  test('undated viewings with different notes are each kept, once', async () => {
+    const file = ['imdbID,Watched,Note', 'tt0083866,yes,As a child', 'tt0083866,yes,On a plane'];
+    const {member} = await importFile(file);
+    await uploadFile(member, file);
+    expect((await readLibrary(member)).notes).toEqual(['As a child', 'On a plane']);
+  });
+
   test('the report names the columns that were not read', async () => {
     const {report} = await importFile(['imdbID,Rating,Seen with', 'tt0083866,4,Sam']);
     expect(report.ignoredColumns).toEqual(['Seen with']);

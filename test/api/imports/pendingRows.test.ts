@@ -1,8 +1,11 @@
 import {systemClock} from '@foyer/server/clock';
+import {queuePendingRows} from '@foyer/server/imports/pendingRows';
+import {lockLibrary} from '@foyer/server/library/applyChanges';
 import {startProviders} from '../../standIns/providers';
 import {ET} from '../../standIns/titles';
 import {createZip, PLAIN_HEADER, readLibrary, uploadFile} from '../../support/imports';
 import {trackTitle} from '../../support/library';
+import {waitForBlockedQuery} from '../../support/locks';
 import {DAY_MS, startTestServer} from '../../support/testServer';
 
 const FILE = [PLAIN_HEADER, `${ET.id},,,4,2019-07-04,`];
@@ -59,6 +62,20 @@ test('the job keeps a rating that was set in the meantime', async () => {
 
 test('a row is queued from a ZIP member whose name PostgreSQL cannot store', async () => {
   expect((await uploadFile(member, createZip({'a\0.csv': FILE}))).data.pendingRowCount).toBe(1);
+});
+
+test('a row that is queued while the job imports its title is not lost', async () => {
+  await uploadFile(member, FILE);
+  const laterRow = {file: 'later.csv', rowNumber: 2, imdbId: ET.id, name: '', onWatchlist: true};
+  let jobRun;
+  await server.db.transaction().execute(async transaction => {
+    await lockLibrary(transaction, member.id);
+    jobRun = server.runJob('finishImport', {userId: member.id, afterId: ''});
+    await waitForBlockedQuery(server);
+    await queuePendingRows(transaction, member.id, [laterRow], server.clock.now());
+  });
+  await jobRun;
+  expect((await readLibrary(member)).watchlist).toEqual([`${ET.name} (1982)`]);
 });
 
 test('a preview asks no provider', async () => {
