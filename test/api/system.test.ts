@@ -24,6 +24,11 @@ test('an unknown path gets a code and a message', async () => {
   expect({status, ...data}).toEqual({status: 404, code: 'not_found', message: expect.any(String)});
 });
 
+test("a reply that needs an account stays out of the device's HTTP cache", async () => {
+  const member = await server.createMember();
+  expect((await member.api.get('/export')).headers['cache-control']).toBe('no-store');
+});
+
 test('a rate limit admits exactly maxHits of concurrent calls', async () => {
   const calls = Array.from({length: 6}, () => consumeRateLimit(server.context, LIMIT, 'a'));
   const results = await Promise.allSettled(calls);

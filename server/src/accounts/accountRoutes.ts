@@ -1,7 +1,8 @@
 import {accountChangesSchema, accountSchema} from '@foyer/core/accounts/account';
 import {z} from 'zod';
 import type {ServerContext} from '../context';
-import {requireUser} from '../http/access';
+import {retryOnConflict} from '../database/conflicts';
+import {createUnauthorizedError, requireUser} from '../http/access';
 import type {Api} from '../http/app';
 import {deleteUser} from './deletion';
 import {redeemReceipt} from './purchases';
@@ -38,7 +39,7 @@ export function registerAccountRoutes(api: Api, context: ServerContext): void {
         .set(request.body)
         .where('id', '=', requireUser(request).id)
         .returningAll()
-        .executeTakeFirstOrThrow();
+        .executeTakeFirstOrThrow(createUnauthorizedError);
       return toAccount(user, clock.now());
     },
   );
@@ -50,7 +51,7 @@ export function registerAccountRoutes(api: Api, context: ServerContext): void {
       schema: {summary: 'Delete the account and all of its data', response: {200: z.object({})}},
     },
     async request => {
-      await deleteUser(context, requireUser(request));
+      await retryOnConflict(() => deleteUser(context, requireUser(request)));
       return {};
     },
   );

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {ServerContext} from '../context';
+import {createUnauthorizedError} from '../http/access';
 import {ApiError} from '../http/errors';
 import type {StoreSubscription} from './integrations';
 import type {User} from './tables';
@@ -54,5 +55,5 @@ export async function redeemReceipt(
     .set({paidUntil: sql`greatest(paid_until, ${paidUntil})`})
     .where('id', '=', userId)
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(createUnauthorizedError);
 }

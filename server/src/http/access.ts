@@ -26,9 +26,13 @@ export function getBearerToken(request: FastifyRequest): string | undefined {
   return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
 }
 
+export function createUnauthorizedError(): ApiError {
+  return new ApiError(401, 'unauthorized', 'Sign in to continue.');
+}
+
 export function requireUser(request: FastifyRequest): User {
   if (!request.user) {
-    throw new ApiError(401, 'unauthorized', 'Sign in to continue.');
+    throw createUnauthorizedError();
   }
   return request.user;
 }
@@ -46,13 +50,15 @@ export function enforceAccessLevels(api: FastifyInstance, {db, clock}: ServerCon
     route.schema = {...route.schema, ...documentation};
   });
 
-  api.addHook('onRequest', async request => {
+  api.addHook('onRequest', async (request, reply) => {
     const {access} = request.routeOptions.config;
     const token = getBearerToken(request);
     request.user = token ? await findSessionUser(db, token) : undefined;
     if (access === 'guest') {
       return;
     }
+    // A phone's HTTP cache would otherwise keep the user's data after sign-out.
+    reply.header('cache-control', 'no-store');
     const user = requireUser(request);
     if (access === 'member' && getEntitlement(user, clock.now()) === 'lapsed') {
       throw new ApiError(403, 'lapsed', 'Your plan has ended. Subscribe to keep tracking.');
