@@ -1,3 +1,4 @@
+import {TZDate} from '@date-fns/tz';
 import {addToWatchlist, markWatched} from '../support/library';
 import {storeTestTitles} from '../support/titles';
 import {
@@ -112,6 +113,21 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     test('a release date is the same calendar day', async ({page}) => {
       await page.goto('/title/tt0083866');
       await expect(getVisibleText(page, 'Released 11 June 1982')).toBeVisible();
+    });
+
+    test('an episode airs today for the whole of its local air date', async ({page, server}) => {
+      const episodes = [{season: 1, number: 1, airDate: '2026-01-15'}];
+      await storeTestTitles(server, [{id: 'tt7777777', kind: 'series', episodes}]);
+      for (const [hour, minute] of [
+        [0, 5],
+        [23, 55],
+      ]) {
+        const instant = new Date(new TZDate(2026, 0, 15, hour, minute, timezoneId).getTime());
+        server.clock.setTime(instant.toISOString());
+        await page.clock.setSystemTime(instant);
+        await page.goto('/title/tt7777777');
+        await expect(getVisibleText(page, /Next: S1E1.*today/i)).toBeVisible();
+      }
     });
   });
 }
