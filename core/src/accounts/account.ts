@@ -5,7 +5,7 @@ import {createTextSchema} from '../text';
 export const TRIAL_DAY_COUNT = 3;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 
-export const entitlementSchema = z.enum(['trial', 'active', 'lapsed']);
+const entitlementSchema = z.enum(['trial', 'active', 'lapsed']);
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export const preferencesSchema = z.object({

@@ -18,7 +18,7 @@ export type Episode = z.infer<typeof episodeSchema>;
 export const seasonSchema = z.object({episodes: z.array(episodeSchema)});
 export type Season = z.infer<typeof seasonSchema>;
 
-export const seriesStatusSchema = z.enum(['upcoming', 'airing', 'ended']);
+const seriesStatusSchema = z.enum(['upcoming', 'airing', 'ended']);
 export type SeriesStatus = z.infer<typeof seriesStatusSchema>;
 
 const seasonOutlineSchema = z.object({

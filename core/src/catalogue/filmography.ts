@@ -39,7 +39,6 @@ const collaboratorSchema = z.object({
   portraitUrl: z.string().nullable(),
   titleCount: z.number(),
 });
-export type Collaborator = z.infer<typeof collaboratorSchema>;
 
 /** Figures over a whole filmography. Of the query's filters, only `family` affects them. */
 const filmographySummarySchema = z.object({

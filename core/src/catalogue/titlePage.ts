@@ -68,7 +68,7 @@ const watchLinkSchema = z.object({serviceId: z.string(), service: z.string(), ur
 export type WatchLink = z.infer<typeof watchLinkSchema>;
 
 /** What two titles share. `name` is that franchise, person, studio, setting or genre list. */
-export const similarityReasonSchema = z.object({
+const similarityReasonSchema = z.object({
   type: z.enum([
     'franchise',
     'director',
@@ -83,7 +83,7 @@ export const similarityReasonSchema = z.object({
 });
 export type SimilarityReason = z.infer<typeof similarityReasonSchema>;
 
-export const similarTitleSchema = z.object({
+const similarTitleSchema = z.object({
   title: titleCardSchema,
   reason: similarityReasonSchema,
 });

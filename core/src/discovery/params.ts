@@ -7,7 +7,7 @@ const todaySchema = daySchema
   .describe("The calendar day in the device's time zone.");
 
 /** The user's preferences, as filters. */
-export const preferenceFiltersSchema = titleFiltersSchema.pick({
+const preferenceFiltersSchema = titleFiltersSchema.pick({
   genres: true,
   languages: true,
   family: true,

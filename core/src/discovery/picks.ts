@@ -13,7 +13,7 @@ export const spinParamsSchema = discoveryParamsSchema.extend({
 });
 export type SpinParams = z.infer<typeof spinParamsSchema>;
 
-const pickedTitleSchema = titleCardSchema.extend({plot: z.string()});
+export const pickedTitleSchema = titleCardSchema.extend({plot: z.string()});
 export type PickedTitle = z.infer<typeof pickedTitleSchema>;
 
 export const pickReplySchema = z.object({

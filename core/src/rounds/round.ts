@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {titleIdSchema} from '../catalogue/ids';
-import {titleCardSchema} from '../catalogue/titleCard';
+import {pickedTitleSchema} from '../discovery/picks';
 import {createJoinCodeSchema} from '../joinCodes';
 
 export const ROUND_CODE_LENGTH = 6;
@@ -13,9 +13,6 @@ export type Vote = z.infer<typeof voteSchema>;
 
 const roundStatusSchema = z.enum(['open', 'won', 'exhausted', 'expired']);
 export type RoundStatus = z.infer<typeof roundStatusSchema>;
-
-const roundTitleSchema = titleCardSchema.extend({plot: z.string()});
-export type RoundTitle = z.infer<typeof roundTitleSchema>;
 
 const participantSchema = z.object({
   id: z.string(),
@@ -34,10 +31,11 @@ export const roundSchema = z.object({
   participantId: z.string().describe("The caller's id."),
   participants: z.array(participantSchema),
   stack: z.array(z.string()),
-  nextTitles: z.array(roundTitleSchema).describe('The first titles without a vote by the caller.'),
-  winner: roundTitleSchema.nullable(),
+  nextTitles: z.array(pickedTitleSchema).describe('The first titles without a vote by the caller.'),
+  winner: pickedTitleSchema.nullable(),
 });
 export type Round = z.infer<typeof roundSchema>;
+export type RoundTitle = Round['nextTitles'][number];
 
 export const roundSessionSchema = z.object({
   token: z.string().describe(`Valid for this round only, in the ${ROUND_TOKEN_HEADER} header.`),

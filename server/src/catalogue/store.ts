@@ -2,6 +2,7 @@ import {providerSchema} from '@foyer/core/catalogue/titlePage';
 import {uniqBy} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {ServerContext} from '../context';
+import {retryOnConflict} from '../database/conflicts';
 import type {Database} from '../database/connection';
 import {trackEntityChanges} from './pages/invalidation';
 import type {EntityReading, FilmographyCreditReading, TitleUpdate} from './reading';
@@ -11,7 +12,7 @@ import {runWithCatalogueLock} from './storage/locks';
 import {registerImages, replaceExternalIds} from './storage/references';
 import {listCreditedEntities, toEntityRow, toExternalIdRows} from './storage/rows';
 import {findReadings, removeTitles, type StoredReading, writeTitles} from './storage/titles';
-import {resolveTitleIds} from './titleQueries';
+import {resolveTitleId, resolveTitleIds} from './titleQueries';
 
 /** Keeps the first reading of each title and provider. */
 function dedupeReadings(readings: StoredReading[]): StoredReading[] {
@@ -120,14 +121,14 @@ export async function mergeTitleIds(
   if (fromId === toId) {
     return;
   }
-  await runWithCatalogueLock(db, 'exclusive', async transaction => {
+  const applyMerge = async (transaction: Database): Promise<void> => {
     // A merge can be reversed, which makes a former alias the surviving id.
     await transaction
       .deleteFrom('titleAliases')
       .where('aliasId', '=', toId)
       .where('titleId', '=', fromId)
       .execute();
-    const survivorId = (await resolveTitleIds(transaction, [toId])).get(toId) ?? toId;
+    const survivorId = (await resolveTitleId(transaction, toId)) ?? toId;
     const ownReadings = await findReadings(transaction, [survivorId]);
     const inheritedReadings = (await findReadings(transaction, [fromId])).map(row => ({
       ...row,
@@ -136,7 +137,7 @@ export async function mergeTitleIds(
     await insertRows(transaction, 'titleReadings', inheritedReadings, sql`on conflict do nothing`);
     await writeTitles(transaction, dedupeReadings([...ownReadings, ...inheritedReadings]));
 
-    if ((await resolveTitleIds(transaction, [survivorId])).has(survivorId)) {
+    if (await resolveTitleId(transaction, survivorId)) {
       // Waits for uncommitted references to `fromId` and blocks new ones, so that none is missed.
       await transaction
         .selectFrom('titles')
@@ -150,7 +151,8 @@ export async function mergeTitleIds(
       await replaceWithAlias(transaction, fromId, survivorId);
     }
     await removeTitles(transaction, [fromId]);
-  });
+  };
+  await retryOnConflict(() => runWithCatalogueLock(db, 'exclusive', applyMerge));
 }
 
 async function replaceWithAlias(

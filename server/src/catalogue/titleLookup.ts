@@ -3,7 +3,7 @@ import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {ApiError} from '../http/errors';
 import {fetchMissingTitle} from '../sources/onDemand';
-import {resolveTitleIds} from './titleQueries';
+import {resolveTitleId} from './titleQueries';
 
 export function createUnknownTitleError(titleId: string): ApiError {
   return new ApiError(404, 'not_found', `We couldn't find a title with the ID ${titleId}.`);
@@ -38,7 +38,7 @@ async function rejectExcludedTitle(db: Database, titleId: string): Promise<void>
 }
 
 async function findCurrentId(db: Database, titleId: string): Promise<string | undefined> {
-  const currentId = (await resolveTitleIds(db, [titleId])).get(titleId);
+  const currentId = await resolveTitleId(db, titleId);
   if (!currentId) {
     await rejectExcludedTitle(db, titleId);
   }

@@ -77,3 +77,7 @@ export async function resolveTitleIds(
   `.execute(db);
   return new Map(rows.map(row => [row.requestedId, row.titleId]));
 }
+
+export async function resolveTitleId(db: Database, titleId: string): Promise<string | undefined> {
+  return (await resolveTitleIds(db, [titleId])).get(titleId);
+}

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
-import {resolveTitleIds} from '../catalogue/titleQueries';
+import {createUnknownTitleError} from '../catalogue/titleLookup';
+import {resolveTitleId} from '../catalogue/titleQueries';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {ApiError} from '../http/errors';
@@ -7,10 +8,10 @@ import {editList, type Membership} from './permissions';
 
 export const MAX_ITEMS_PER_LIST = 1000;
 
-async function resolveTitleId(db: Database, requestedId: string): Promise<string> {
-  const titleId = (await resolveTitleIds(db, [requestedId])).get(requestedId);
+async function requireStoredTitleId(db: Database, requestedId: string): Promise<string> {
+  const titleId = await resolveTitleId(db, requestedId);
   if (!titleId) {
-    throw new ApiError(404, 'not_found', 'That title isn’t in the library.');
+    throw createUnknownTitleError(requestedId);
   }
   return titleId;
 }
@@ -23,7 +24,7 @@ export function addItem(
 ): Promise<void> {
   const {listId, userId} = caller;
   return editList(db, caller, 'editor', async transaction => {
-    const titleId = await resolveTitleId(transaction, requestedId);
+    const titleId = await requireStoredTitleId(transaction, requestedId);
     await transaction
       .insertInto('listItems')
       .values({listId, titleId, addedBy: userId, addedAt: clock.now()})
@@ -42,7 +43,7 @@ export function addItem(
 
 export function removeItem(db: Database, caller: Membership, requestedId: string): Promise<void> {
   return editList(db, caller, 'editor', async transaction => {
-    const titleId = await resolveTitleId(transaction, requestedId);
+    const titleId = await requireStoredTitleId(transaction, requestedId);
     await transaction
       .deleteFrom('listItems')
       .where(eb => eb.and({listId: caller.listId, titleId}))

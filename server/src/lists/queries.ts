@@ -1,6 +1,6 @@
 import type {ListItem, ListMember, ListSummary, SharedList} from '@foyer/core/lists/list';
 import {sql} from 'kysely';
-import {findTitleCards, resolveTitleIds, TITLE_CARD_COLUMNS} from '../catalogue/titleQueries';
+import {findTitleCards, resolveTitleId, TITLE_CARD_COLUMNS} from '../catalogue/titleQueries';
 import type {Database} from '../database/connection';
 import {createListNotFoundError, type Membership} from './permissions';
 
@@ -10,12 +10,12 @@ export async function findListSummaries(
   userId: string,
   titleId: string | undefined,
 ): Promise<ListSummary[]> {
-  const currentIds = titleId ? [...(await resolveTitleIds(db, [titleId])).values()] : [];
+  const currentId = titleId && (await resolveTitleId(db, titleId));
   const {rows} = await sql<Omit<ListSummary, 'latestTitle'> & {latestTitleId: string | null}>`
     select id, name,
       (select count(*) from list_items where list_id = id) as item_count,
       (select count(*) from list_members where list_id = id) as member_count,
-      exists (select from list_items where list_id = id and title_id = any(${currentIds}))
+      exists (select from list_items where list_id = id and title_id = ${currentId ?? null})
         as has_title,
       (select title_id from list_items where list_id = id order by added_at desc limit 1)
         as latest_title_id

@@ -3,17 +3,13 @@ import {type Day, hasDayPrecision, type PartialDate, shiftDay, toUtcDay} from '@
 import type {DeviceSchedule, Reminder} from '@foyer/core/reminders/reminder';
 import {sql} from 'kysely';
 import {createUnknownTitleError} from '../catalogue/titleLookup';
-import {findTitleCards, resolveTitleIds} from '../catalogue/titleQueries';
+import {findTitleCards, resolveTitleId} from '../catalogue/titleQueries';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {ApiError} from '../http/errors';
 
 function toReleaseDay(releaseDate: PartialDate | null): Day | null {
   return releaseDate !== null && hasDayPrecision(releaseDate) ? releaseDate : null;
-}
-
-async function resolveTitleId(db: Database, titleId: string): Promise<string> {
-  return (await resolveTitleIds(db, [titleId])).get(titleId) ?? titleId;
 }
 
 export async function listPendingReminders(db: Database, userId: string): Promise<Reminder[]> {
@@ -34,7 +30,7 @@ export async function setReminder(
   userId: string,
   titleId: string,
 ): Promise<void> {
-  const [title] = await findTitleCards(db, [await resolveTitleId(db, titleId)]);
+  const [title] = await findTitleCards(db, [(await resolveTitleId(db, titleId)) ?? titleId]);
   if (!title) {
     throw createUnknownTitleError(titleId);
   }
@@ -61,7 +57,7 @@ export async function cancelReminder(db: Database, userId: string, titleId: stri
     .updateTable('reminders')
     .set({status: 'cancelled'})
     .where('userId', '=', userId)
-    .where('titleId', '=', await resolveTitleId(db, titleId))
+    .where('titleId', '=', (await resolveTitleId(db, titleId)) ?? titleId)
     .where('status', '=', 'pending')
     .execute();
 }
