@@ -16,7 +16,7 @@ interface ArtworkProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function getArtworkUri(path: string, width: number): string {
+function getArtworkUri(path: string, width: number): string {
   return `${getPlatform().serverUrl}${path}?width=${selectArtworkWidth(width * PixelRatio.get())}`;
 }
 

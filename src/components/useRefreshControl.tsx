@@ -1,9 +1,11 @@
+import type {RefetchOptions} from '@tanstack/react-query';
 import {type ReactElement, useState} from 'react';
 import {RefreshControl, type RefreshControlProps} from 'react-native';
 import {showError} from '../services/notices';
 import {colors} from '../styles/theme';
 
-export type RefreshHandler = () => Promise<unknown>;
+/** A query's `refetch` fits: the options make it reject, so that its failure is shown. */
+export type RefreshHandler = (options: RefetchOptions) => Promise<unknown>;
 
 /** Returns a pull-to-refresh control that spins until `onRefresh` settles. */
 export function useRefreshControl(
@@ -15,7 +17,7 @@ export function useRefreshControl(
   }
   const startRefresh = (): void => {
     setIsRefreshing(true);
-    onRefresh()
+    onRefresh({throwOnError: true})
       .catch(showError)
       .finally(() => setIsRefreshing(false));
   };

@@ -1,6 +1,11 @@
 import type {Account, AccountChanges} from '@foyer/core/accounts/account';
 import {EXPORT_FILES, type ExportFormat} from '@foyer/core/accounts/export';
-import {useMutation, type UseMutationResult, useQuery} from '@tanstack/react-query';
+import {
+  type RefetchOptions,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+} from '@tanstack/react-query';
 import {t} from 'i18next';
 import {getTimeZone} from 'react-native-localize';
 import {api} from '../services/api';
@@ -8,7 +13,7 @@ import {showNotice} from '../services/notices';
 import {getPlatform} from '../services/platform';
 import {queryClient} from '../services/queryClient';
 import {endSession, requestAccount} from '../services/session';
-import {useSession} from '../store/session';
+import {useIsSignedIn} from './session';
 
 const ACCOUNT_QUERY_KEY = ['account'];
 const EXPORT_TIMEOUT_MS = 120_000;
@@ -36,12 +41,11 @@ async function refreshAccount(signal: AbortSignal): Promise<Account> {
  * Refreshes the stored account on mount, on reconnection and when the app returns to the
  * foreground. Returns a function that refreshes it on demand.
  */
-export function useAccountRefresh(): () => Promise<unknown> {
-  const hasToken = useSession(state => state.token !== null);
+export function useAccountRefresh(): (options: RefetchOptions) => Promise<unknown> {
   return useQuery({
     queryKey: ACCOUNT_QUERY_KEY,
     queryFn: ({signal}) => refreshAccount(signal),
-    enabled: hasToken,
+    enabled: useIsSignedIn(),
     staleTime: 0,
   }).refetch;
 }

@@ -6,10 +6,10 @@ import {
 } from '@tanstack/react-query';
 import {fetchForToday, usePreferenceFilters} from './discoveryParams';
 
-type PosterWall = Partial<Pick<BrowsePage, 'year'>> & Pick<BrowsePage, 'titles'>;
+type BrowseResults = Partial<Pick<BrowsePage, 'year'>> & Pick<BrowsePage, 'titles'>;
 type PageParams = Pick<BrowseParams, 'year' | 'cursor'>;
 
-function joinPages({pages}: InfiniteData<BrowsePage>): PosterWall {
+function joinPages({pages}: InfiniteData<BrowsePage>): BrowseResults {
   return {year: pages[0]?.year, titles: pages.flatMap(page => page.titles)};
 }
 
@@ -17,7 +17,7 @@ function joinPages({pages}: InfiniteData<BrowsePage>): PosterWall {
 export function useBrowseQuery({
   kind,
   year,
-}: Pick<BrowseParams, 'kind' | 'year'>): UseInfiniteQueryResult<PosterWall> {
+}: Pick<BrowseParams, 'kind' | 'year'>): UseInfiniteQueryResult<BrowseResults> {
   const params = {...usePreferenceFilters(), kind, year};
   return useInfiniteQuery({
     queryKey: ['browse', params],

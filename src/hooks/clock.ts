@@ -1,7 +1,7 @@
 import {type Day, toLocalDay} from '@foyer/core/dates';
+import {millisecondsInMinute} from 'date-fns/constants';
 import {useSyncExternalStore} from 'react';
 
-const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 10_000;
 
 function subscribeToClock(onChange: () => void): () => void {
@@ -16,6 +16,8 @@ export function useToday(): Day {
 
 /** The current time, truncated to the minute. */
 export function useCurrentMinute(): Date {
-  const minute = useSyncExternalStore(subscribeToClock, () => Math.floor(Date.now() / MINUTE_MS));
-  return new Date(minute * MINUTE_MS);
+  const minute = useSyncExternalStore(subscribeToClock, () =>
+    Math.floor(Date.now() / millisecondsInMinute),
+  );
+  return new Date(minute * millisecondsInMinute);
 }

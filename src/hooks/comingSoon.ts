@@ -13,10 +13,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {persistInfiniteQuery, persistQuery} from '../services/queryClient';
-import {useSession} from '../store/session';
 import {useToday} from './clock';
 import {fetchForToday, usePreferenceFilters, useRefetchOnNewDay} from './discoveryParams';
 import {useLibraryTitles} from './library';
+import {useIsSignedIn} from './session';
 
 export const FOR_YOU_QUERY_KEY = ['forYou'];
 
@@ -41,10 +41,10 @@ export function useComingSoonQuery(): UseInfiniteQueryResult<Release[]> {
 
 /** The ids of the unreleased titles on a guest's watchlist. The server knows a member's. */
 function useGuestTitleIds(): string[] {
-  const isGuest = useSession(state => state.token === null);
+  const isSignedIn = useIsSignedIn();
   const libraryTitles = useLibraryTitles();
   const today = useToday();
-  return (isGuest ? libraryTitles : [])
+  return (isSignedIn ? [] : libraryTitles)
     .filter(({card, trackState}) => trackState.fields.onWatchlist && isUpcoming(card, today))
     .slice(0, MAX_GUEST_TITLE_COUNT)
     .map(({card}) => card.id);

@@ -11,7 +11,7 @@ import {api, fetchJson} from '../services/api';
 import {persistQuery, queryClient} from '../services/queryClient';
 import {useIsSignedIn} from './session';
 
-const LISTS_KEY = 'lists';
+const LISTS_QUERY_KEY = 'lists';
 /** How often an open list picks up other members' edits. */
 const POLL_INTERVAL_MS = 10_000;
 
@@ -20,7 +20,7 @@ type ListMutation<Variables, Reply = void> = UseMutationResult<Reply, Error, Var
 /** With `titleId`, each summary says whether its list holds that title. */
 export function useListsQuery(titleId?: string): UseQueryResult<ListSummary[]> {
   return useQuery({
-    queryKey: [LISTS_KEY, 'summaries', titleId],
+    queryKey: [LISTS_QUERY_KEY, 'summaries', titleId],
     queryFn: async () => (await fetchJson<{lists: ListSummary[]}>('/lists', {titleId})).lists,
     persister: titleId ? undefined : persistQuery,
     staleTime: 0,
@@ -30,7 +30,7 @@ export function useListsQuery(titleId?: string): UseQueryResult<ListSummary[]> {
 export function useListQuery(listId: string): UseQueryResult<SharedList> {
   const isFocused = useIsFocused();
   return useQuery({
-    queryKey: [LISTS_KEY, listId],
+    queryKey: [LISTS_QUERY_KEY, listId],
     queryFn: () => fetchJson<SharedList>(`/lists/${encodeURIComponent(listId)}`),
     enabled: useIsSignedIn(),
     persister: persistQuery,
@@ -57,8 +57,8 @@ function useListMutation<Variables, Reply = void>(
 ): ListMutation<Variables, Reply> {
   return useMutation({
     mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
-    onSuccess: () => queryClient.invalidateQueries({queryKey: [LISTS_KEY]}),
-    onError: () => {},
+    onSuccess: () => queryClient.invalidateQueries({queryKey: [LISTS_QUERY_KEY]}),
+    onError: undefined,
   });
 }
 

@@ -2,8 +2,8 @@ import type {Reminder, ReminderList} from '@foyer/core/reminders/reminder';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {api, fetchJson} from '../services/api';
 import {persistQuery, queryClient} from '../services/queryClient';
-import {useSession} from '../store/session';
 import {FOR_YOU_QUERY_KEY} from './comingSoon';
+import {useIsSignedIn} from './session';
 
 const REMINDERS_QUERY_KEY = ['reminders'];
 
@@ -13,7 +13,7 @@ export function useRemindersQuery(): UseQueryResult<Reminder[]> {
     queryKey: REMINDERS_QUERY_KEY,
     queryFn: async ({signal}) =>
       (await fetchJson<ReminderList>('/reminders', {}, signal)).reminders,
-    enabled: useSession(state => state.token !== null),
+    enabled: useIsSignedIn(),
     persister: persistQuery,
   });
 }

@@ -21,7 +21,7 @@ import {usePreferences} from './preferences';
 
 const POLL_INTERVAL_MS = 3000;
 
-const getRoundKey = (code: string): string[] => ['round', code];
+const getRoundQueryKey = (code: string): string[] => ['round', code];
 
 async function requestRound<Reply = Round>(
   {code, token}: RoundToken,
@@ -33,8 +33,8 @@ async function requestRound<Reply = Round>(
 
 async function cacheRound(round: Round): Promise<void> {
   // A poll that started earlier must not overwrite this newer state.
-  await queryClient.cancelQueries({queryKey: getRoundKey(round.code)});
-  queryClient.setQueryData(getRoundKey(round.code), round);
+  await queryClient.cancelQueries({queryKey: getRoundQueryKey(round.code)});
+  queryClient.setQueryData(getRoundQueryKey(round.code), round);
 }
 
 async function enterRound(path: string, body: object): Promise<Round> {
@@ -54,7 +54,7 @@ export function useJoinRoundMutation(): UseMutationResult<Round, Error, string> 
   return useMutation({
     mutationFn: code =>
       enterRound(`/rounds/${encodeURIComponent(code)}/participants`, {family: familyMode}),
-    onError: () => {},
+    onError: undefined,
   });
 }
 
@@ -73,7 +73,7 @@ async function fetchRound(roundToken: RoundToken, signal: AbortSignal): Promise<
 /** Polls the round until it is won or has expired. */
 export function useRoundQuery(roundToken: RoundToken): UseQueryResult<Round> {
   return useQuery({
-    queryKey: getRoundKey(roundToken.code),
+    queryKey: getRoundQueryKey(roundToken.code),
     queryFn: ({signal}) => fetchRound(roundToken, signal),
     staleTime: POLL_INTERVAL_MS,
     refetchInterval: ({state: {data}}) =>
@@ -115,7 +115,7 @@ export function useRemoveParticipantMutation(
 ): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: participantId => deleteParticipant(roundToken, participantId),
-    onSuccess: () => queryClient.invalidateQueries({queryKey: getRoundKey(roundToken.code)}),
+    onSuccess: () => queryClient.invalidateQueries({queryKey: getRoundQueryKey(roundToken.code)}),
   });
 }
 

@@ -1,7 +1,7 @@
 import type {Season} from '@foyer/core/catalogue/episodes';
 import type {TitleCard} from '@foyer/core/catalogue/titleCard';
 import type {TitlePage} from '@foyer/core/catalogue/titlePage';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {type RefetchOptions, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {fetchJson} from '../services/api';
 import {persistQuery, queryClient} from '../services/queryClient';
 
@@ -32,6 +32,6 @@ export function useSeasonQuery(id: string, season: number): UseQueryResult<Seaso
 }
 
 /** Refetches a title and its open season. */
-export function refreshTitle(id: string): Promise<void> {
-  return queryClient.invalidateQueries({queryKey: ['title', id]});
+export function refreshTitle(id: string, options: RefetchOptions): Promise<void> {
+  return queryClient.invalidateQueries({queryKey: ['title', id]}, options);
 }

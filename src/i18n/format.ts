@@ -1,5 +1,5 @@
 import type {TitleCard} from '@foyer/core/catalogue/titleCard';
-import type {PartialDate} from '@foyer/core/dates';
+import {type Day, type PartialDate, shiftDay} from '@foyer/core/dates';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {t} from 'i18next';
@@ -10,6 +10,14 @@ export function formatDate(date: PartialDate, monthStyle: 'long' | 'short' = 'lo
   const tokens = ['d', monthStyle === 'long' ? 'MMMM' : 'MMM', 'yyyy'];
   const partCount = date.split('-').length;
   return format(parseISO(date), tokens.slice(-partCount).join(' '));
+}
+
+/** Returns "Today" or "Tomorrow", or null for any other day. */
+export function formatRelativeDay(day: Day, today: Day): string | null {
+  if (day === today) {
+    return t('common.today');
+  }
+  return day === shiftDay(today, 1) ? t('common.tomorrow') : null;
 }
 
 export function formatTime(instant: Date): string {
@@ -25,6 +33,11 @@ export function formatDuration(totalMinutes: number): string {
   return minutes === 0
     ? t('common.duration.hours', {hours})
     : t('common.duration.hoursAndMinutes', {hours, minutes});
+}
+
+/** Formats 1234.56 as 1,234.6. */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en', {maximumFractionDigits: 1});
 }
 
 /** Formats 2,140,000 as 2.1M. Hermes on iOS does not support Intl's compact notation. */

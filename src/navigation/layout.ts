@@ -10,7 +10,7 @@ const WIDE_PANE_MIN_WIDTH = 700;
 export const RAIL_WIDTH = 100;
 const SIDEBAR_WIDTH = 208;
 
-export interface WindowLayout {
+interface WindowLayout {
   /** 0 when the tabs are a bottom bar. */
   sidebarWidth: number;
   contentWidth: number;
@@ -18,7 +18,7 @@ export interface WindowLayout {
   listPaneWidth: number;
 }
 
-export function getWindowLayout(width: number, height: number): WindowLayout {
+function getWindowLayout(width: number, height: number): WindowLayout {
   if (Math.min(width, height) < TABLET_MIN_SIDE) {
     return {sidebarWidth: 0, contentWidth: width, listPaneWidth: 0};
   }

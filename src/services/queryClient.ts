@@ -1,9 +1,9 @@
 import {experimental_createQueryPersister} from '@tanstack/query-persist-client-core';
 import {QueryClient} from '@tanstack/react-query';
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import {showError} from './notices';
 import {cacheStorage} from './storage';
 
-const MINUTE_MS = 60_000;
 /** Change it when a cached reply's schema changes, to discard entries in the old shape. */
 const CACHE_VERSION = '1';
 
@@ -14,8 +14,8 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       refetchOnReconnect: true,
       retry: false,
-      staleTime: 5 * MINUTE_MS,
-      gcTime: 15 * MINUTE_MS,
+      staleTime: 5 * millisecondsInMinute,
+      gcTime: 15 * millisecondsInMinute,
     },
     mutations: {networkMode: 'always', onError: showError},
   },
@@ -32,7 +32,7 @@ const devicePersister = experimental_createQueryPersister({
     },
   },
   buster: CACHE_VERSION,
-  maxAge: 60 * 24 * 60 * MINUTE_MS,
+  maxAge: 60 * millisecondsInDay,
   refetchOnRestore: 'always',
 });
 

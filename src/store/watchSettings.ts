@@ -12,11 +12,3 @@ export const useWatchSettings = create<WatchSettings>()(
     storage: createJSONStorage(() => stateStorage),
   }),
 );
-
-export function toggleMyService(serviceId: string): void {
-  useWatchSettings.setState(({myServiceIds}) => ({
-    myServiceIds: myServiceIds.includes(serviceId)
-      ? myServiceIds.filter(id => id !== serviceId)
-      : [...myServiceIds, serviceId],
-  }));
-}

@@ -15,7 +15,7 @@ const BAR_HEIGHT = 60;
 const COLLAPSE_OFFSET = 150;
 const FADE_DURATION_MS = 180;
 
-export type ScrollProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'>;
+type ScrollProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'>;
 
 /** The height that the bar covers, including the status bar. */
 export function useDetailBarHeight(): number {

@@ -32,7 +32,7 @@ export function Hero({minHeight, artwork, children}: HeroProps): ReactElement {
         {minHeight, paddingTop: Math.max(barHeight, minHeight * CLEAR_ARTWORK_SHARE)},
       ]}>
       <View style={StyleSheet.absoluteFill}>{artwork}</View>
-      <Gradient colors={TOP_SCRIM} style={[styles.topScrim, {height: barHeight}]} />
+      <Gradient colors={TOP_SCRIM} style={[styles.topScrim, {height: 2 * barHeight}]} />
       <View style={styles.content}>
         <Gradient colors={BOTTOM_SCRIM} locations={[0, 0.42, 0.86]} style={styles.bottomScrim} />
         {children}
@@ -56,7 +56,7 @@ export function HeroName({name}: {name: string}): ReactElement {
 
 const styles = StyleSheet.create({
   hero: {justifyContent: 'flex-end', overflow: 'hidden'},
-  topScrim: {position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.7},
+  topScrim: {position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.9},
   content: {paddingHorizontal: sizes.gutter, gap: spacing.sm},
   bottomScrim: {position: 'absolute', top: -SCRIM_OVERHANG, bottom: -1, left: 0, right: 0},
 });

@@ -6,7 +6,7 @@ import {colors, sizes, spacing} from '../../styles/theme';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 
-export interface SourceLink {
+interface SourceLink {
   label: string;
   url: string | null;
 }

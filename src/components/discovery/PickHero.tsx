@@ -1,6 +1,7 @@
 import type {TitleCard} from '@foyer/core/catalogue/titleCard';
-import {type ReactElement, useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/announcement';
 import {formatTitleDetails, formatTitleName} from '../../i18n/format';
 import {useIsWidePane, usePaneWidth} from '../../navigation/layout';
 import {colors, radii, sizes, spacing} from '../../styles/theme';
@@ -83,10 +84,7 @@ export function PickHero({
 /** A PickHero in a rounded frame that fills a narrow screen's column. It announces each title. */
 export function PickCard(props: PickProps): ReactElement {
   const width = Math.min(usePaneWidth(), sizes.readableWidth) - 2 * sizes.gutter;
-  const titleName = formatTitleName(props.title);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(titleName);
-  }, [titleName]);
+  useAnnouncement(formatTitleName(props.title));
 
   return (
     <View style={styles.card}>

@@ -1,11 +1,11 @@
 import type {Episode} from '@foyer/core/catalogue/episodes';
 import type {TitleCard} from '@foyer/core/catalogue/titleCard';
-import {type Day, shiftDay} from '@foyer/core/dates';
+import type {Day} from '@foyer/core/dates';
 import {useRecyclingState} from '@shopify/flash-list';
 import {t} from 'i18next';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {formatDate, formatDuration, joinDetails} from '../../i18n/format';
+import {formatDate, formatDuration, formatRelativeDay, joinDetails} from '../../i18n/format';
 import {colors, radii, sizes, spacing} from '../../styles/theme';
 import {Artwork} from '../Artwork';
 import {Icon} from '../Icon';
@@ -18,13 +18,10 @@ import {EpisodeCheckbox} from '../tracking/EpisodeCheckbox';
 const STILL_SIZE = {width: 120, height: 68};
 
 export function formatAirDate(airDate: Day | null, today: Day): string {
-  if (airDate === today) {
-    return t('title.episodes.today');
+  if (!airDate) {
+    return t('title.episodes.noDate');
   }
-  if (airDate === shiftDay(today, 1)) {
-    return t('title.episodes.tomorrow');
-  }
-  return airDate ? formatDate(airDate, 'short') : t('title.episodes.noDate');
+  return formatRelativeDay(airDate, today) ?? formatDate(airDate, 'short');
 }
 
 interface EpisodeRowProps {

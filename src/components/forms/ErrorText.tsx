@@ -1,13 +1,9 @@
-import {type ReactElement, useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import type {ReactElement} from 'react';
+import {useAnnouncement} from '../../hooks/announcement';
 import {Text} from '../Text';
 
 export function ErrorText({message}: {message?: string | null}): ReactElement | null {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;

@@ -16,7 +16,7 @@ export function SearchField(props: InputProps): ReactElement {
         autoCorrect={false}
         returnKeyType="search"
         placeholder={props.label}
-        style={styles.input}
+        style={[styles.input, props.value ? styles.clearableInput : null]}
         {...props}
       />
       <View style={[styles.accessory, styles.icon]}>
@@ -35,7 +35,8 @@ export function SearchField(props: InputProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  input: {paddingHorizontal: sizes.touchTarget, borderRadius: radii.pill},
+  input: {paddingLeft: sizes.touchTarget, borderRadius: radii.pill},
+  clearableInput: {paddingRight: sizes.touchTarget},
   accessory: {
     position: 'absolute',
     top: 0,

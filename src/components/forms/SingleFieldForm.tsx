@@ -6,9 +6,10 @@ import {getErrorMessage} from '../../services/api';
 import {Button} from '../Button';
 import {type InputProps, TextField} from './TextField';
 
-interface SingleFieldFormProps extends InputProps {
+export interface SingleFieldFormProps extends InputProps {
   schema: z.ZodString;
   submitLabel: string;
+  submitVariant?: 'primary' | 'secondary';
   /** A rejection is shown under the field, which keeps its text. */
   onSubmit(value: string): Promise<unknown> | void;
 }
@@ -16,6 +17,7 @@ interface SingleFieldFormProps extends InputProps {
 export function SingleFieldForm({
   schema,
   submitLabel,
+  submitVariant,
   defaultValue = '',
   onSubmit,
   ...inputProps
@@ -45,7 +47,12 @@ export function SingleFieldForm({
         onChangeText={field.onChange}
         onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
       />
-      <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submitForm} />
+      <Button
+        variant={submitVariant}
+        label={submitLabel}
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
     </>
   );
 }

@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCreateListMutation, useListItemMutation, useListsQuery} from '../../hooks/lists';
+import {useIsSignedIn} from '../../hooks/session';
 import {getErrorMessage} from '../../services/api';
 import {useAddToList} from '../../store/addToList';
-import {useSession} from '../../store/session';
 import {spacing} from '../../styles/theme';
 import {ErrorText} from '../forms/ErrorText';
 import {SingleFieldForm} from '../forms/SingleFieldForm';
@@ -78,13 +78,13 @@ function ListChooser({titleId}: {titleId: string}): ReactElement {
 /** Rendered once for the app, so it stays open when a rotation remounts the title screen. */
 export function AddToListSheet(): ReactElement {
   const {t} = useTranslation();
-  const {titleId, isOpen} = useAddToList();
-  const isSignedIn = useSession(state => state.token !== null);
+  const {titleId, isVisible} = useAddToList();
+  const isSignedIn = useIsSignedIn();
   return (
     <Sheet
       title={t('lists.addToList')}
-      isVisible={isOpen && isSignedIn}
-      onDismiss={() => useAddToList.setState({isOpen: false})}>
+      isVisible={isVisible && isSignedIn}
+      onDismiss={() => useAddToList.setState({isVisible: false})}>
       <ListChooser key={titleId} titleId={titleId} />
     </Sheet>
   );

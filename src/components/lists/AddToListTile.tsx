@@ -11,7 +11,7 @@ export function AddToListTile({title}: {title: TitleCard}): ReactElement {
     <ActionTile
       icon="playlist-plus"
       label={t('lists.addToList')}
-      onPress={() => runAsMember(() => useAddToList.setState({titleId: title.id, isOpen: true}))}
+      onPress={() => runAsMember(() => useAddToList.setState({titleId: title.id, isVisible: true}))}
     />
   );
 }

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {syncLibrary} from '../../hooks/librarySync';
+import {useIsSignedIn} from '../../hooks/session';
 import {openSearch} from '../../navigation/rootNavigation';
 import {useLibrary} from '../../store/library';
-import {useSession} from '../../store/session';
 import type {IconName} from '../Icon';
 import {ErrorState} from '../states/ErrorState';
 import {MessageState} from '../states/MessageState';
@@ -25,7 +25,7 @@ export function EmptyLibraryState({
   ...messageProps
 }: EmptyLibraryStateProps): ReactElement {
   const {t} = useTranslation();
-  const isSignedIn = useSession(state => state.token !== null);
+  const isSignedIn = useIsSignedIn();
   const isAwaitingFirstSync = useLibrary(state => state.isAwaitingFirstSync);
   const syncError = useLibrary(state => state.syncError);
 

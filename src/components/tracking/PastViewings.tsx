@@ -4,9 +4,9 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLibraryTitle} from '../../hooks/library';
+import {useIsLapsed} from '../../hooks/session';
 import {joinDetails} from '../../i18n/format';
 import {openViewingEditor} from '../../services/tracking';
-import {useSession} from '../../store/session';
 import {colors, spacing} from '../../styles/theme';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
@@ -28,7 +28,7 @@ interface ViewingRowProps {
 function ViewingRow({viewing, hasDivider, onPress}: ViewingRowProps): ReactElement {
   const {t} = useTranslation();
   // A lapsed member cannot open the editor, which is where a long note is otherwise read.
-  const isLapsed = useSession(state => state.account?.entitlement === 'lapsed');
+  const isLapsed = useIsLapsed();
   const date = formatViewingDate(viewing);
   return (
     <Touchable

@@ -2,9 +2,9 @@ import {isUpcoming, type TitleCard} from '@foyer/core/catalogue/titleCard';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useToday} from '../../hooks/clock';
+import {useIsLapsed, useIsSignedIn} from '../../hooks/session';
 import {formatTitleDetails} from '../../i18n/format';
 import {usePosterMenu} from '../../store/posterMenu';
-import {useSession} from '../../store/session';
 import {spacing} from '../../styles/theme';
 import {Sheet} from '../Sheet';
 import {Text} from '../Text';
@@ -18,11 +18,10 @@ const closeMenu = (): void => usePosterMenu.setState({title: null});
 
 function QuickActions({title}: {title: TitleCard}): ReactElement {
   const isReleased = !isUpcoming(title, useToday());
-  const canTrack = useSession(
-    ({token, account}) => token !== null && account?.entitlement !== 'lapsed',
-  );
+  const isSignedIn = useIsSignedIn();
+  const isLapsed = useIsLapsed();
   // Sign-in and the paywall would open behind the sheet.
-  const onAction = canTrack ? undefined : closeMenu;
+  const onAction = isSignedIn && !isLapsed ? undefined : closeMenu;
   return (
     <>
       <View style={styles.summary}>
@@ -45,17 +44,17 @@ function QuickActions({title}: {title: TitleCard}): ReactElement {
 
 /** The sheet that a long press on any poster opens. */
 export function PosterMenu(): ReactElement | null {
-  const openTitle = usePosterMenu(state => state.title);
+  const requestedTitle = usePosterMenu(state => state.title);
   // The last title stays rendered while the sheet animates out.
-  const [title, setTitle] = useState(openTitle);
-  if (openTitle && openTitle !== title) {
-    setTitle(openTitle);
+  const [title, setTitle] = useState(requestedTitle);
+  if (requestedTitle && requestedTitle !== title) {
+    setTitle(requestedTitle);
   }
   if (!title) {
     return null;
   }
   return (
-    <Sheet title={title.name} isVisible={openTitle !== null} onDismiss={closeMenu}>
+    <Sheet title={title.name} isVisible={requestedTitle !== null} onDismiss={closeMenu}>
       <QuickActions title={title} />
     </Sheet>
   );

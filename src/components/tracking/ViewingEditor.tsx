@@ -5,11 +5,11 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import {deleteViewing, updateViewing} from '../../services/tracking';
 import {useViewingEditor} from '../../store/viewingEditor';
-import {spacing} from '../../styles/theme';
 import {Button} from '../Button';
+import {ButtonRow} from '../ButtonRow';
 import {Sheet} from '../Sheet';
 import {Text} from '../Text';
 import {ViewingFields} from './ViewingFields';
@@ -60,35 +60,31 @@ function ViewingSheet({item, isVisible}: {item: DiaryItem; isVisible: boolean}):
       <Text role="alert" variant="strong" align="center">
         {t(`library.editor.${confirmation}.question`)}
       </Text>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           label={t('library.editor.keepEditing')}
           onPress={() => setConfirmation(undefined)}
-          style={styles.button}
         />
         <Button
           variant="danger"
           label={t(`library.editor.${confirmation}.confirm`)}
           onPress={handleConfirm}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </>
   ) : (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <Button
         variant="danger"
         label={t('library.editor.delete.label')}
         onPress={() => requestConfirmation('delete')}
-        style={styles.button}
       />
       <Button
         variant="primary"
         label={t('common.save')}
         onPress={() => handleSubmit(saveViewing)()}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (
@@ -107,8 +103,3 @@ export function ViewingEditor(): ReactElement | null {
   const {item, isVisible, openCount} = useViewingEditor();
   return item && <ViewingSheet key={openCount} item={item} isVisible={isVisible} />;
 }
-
-const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1},
-});

@@ -2,9 +2,9 @@ import {listServicesInCountry} from '@foyer/core/catalogue/watchOptions';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {COUNTRY_OPTIONS} from '../../i18n/countries';
-import {toggleMyService, useWatchSettings} from '../../store/watchSettings';
-import {Chip, ChipGroup} from '../Chip';
+import {useWatchSettings} from '../../store/watchSettings';
 import {Field} from '../forms/Field';
+import {MultiSelectChips} from '../forms/MultiSelectChips';
 import {SelectField} from '../forms/SelectField';
 import {Text} from '../Text';
 
@@ -21,16 +21,11 @@ export function WatchSettingsForm(): ReactElement {
         onChange={code => useWatchSettings.setState({country: code})}
       />
       <Field label={t('watch.editServices')}>
-        <ChipGroup>
-          {services.map(({id, name}) => (
-            <Chip
-              key={id}
-              label={name}
-              isSelected={myServiceIds.includes(id)}
-              onPress={() => toggleMyService(id)}
-            />
-          ))}
-        </ChipGroup>
+        <MultiSelectChips
+          options={services.map(({id, name}) => ({value: id, label: name}))}
+          values={myServiceIds}
+          onChange={serviceIds => useWatchSettings.setState({myServiceIds: serviceIds})}
+        />
         <Text variant="detail" color="textMuted">
           {t(services.length > 0 ? 'watch.servicesHint' : 'watch.noServices')}
         </Text>

@@ -7,7 +7,6 @@ export const discovery = {
   },
   home: {
     tonightsPick: 'Tonight’s pick',
-    groupPick: 'Pick for us',
     emptyTitle: 'Nothing to show yet',
     emptyMessage: 'Titles appear here as the catalogue grows. Pull down to check again.',
   },
@@ -35,8 +34,6 @@ export const discovery = {
     all: 'All releases',
     forYou: 'For you',
     forYouTitle: 'Coming up for you',
-    today: 'Today',
-    tomorrow: 'Tomorrow',
     approximateDate: 'Sometime in {{date}}',
     noDate: 'Date to be announced',
     episode: 'Season {{season}}, episode {{firstNumber}}',

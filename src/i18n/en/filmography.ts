@@ -4,8 +4,6 @@ export const filmography = {
   died: 'Died {{date}}',
   age: 'Age {{age}}',
   founded: 'Founded {{year}}',
-  titleCount_one: '{{count}} title',
-  titleCount_other: '{{count, number}} titles',
   stats: {
     titles_one: 'Title',
     titles_other: 'Titles',
@@ -26,11 +24,9 @@ export const filmography = {
   openCareer: 'See the whole career',
   sort: {date: 'Newest', score: 'Top rated', fame: 'Best known'},
   tracking: {watched: 'Seen', unwatched: 'Not seen', watchlist: 'On my watchlist'},
-  decade: '{{decade}}s',
   character: 'as {{character}}',
   upcoming: 'Upcoming',
   completing: 'Fetching the rest from Wikidata…',
   familyNote: 'Family mode is on, so some titles are hidden.',
   empty: 'No titles to show',
-  clearFilters: 'Clear filters',
 } as const;

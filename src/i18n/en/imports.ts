@@ -39,8 +39,6 @@ export const imports = {
   },
   example: 'For example: {{reading}}',
   ignored: 'Not imported: {{names}}',
-  stars_one: '{{count}} star',
-  stars_other: '{{count}} stars',
   previewTitle: 'Will be added',
   doneTitle: 'Added to your library',
   nothingNew: 'Nothing new',

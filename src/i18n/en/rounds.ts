@@ -3,7 +3,6 @@ export const rounds = {
   offline: 'Offline – voting needs a connection',
   intro:
     'Everyone swipes through the same 30 titles on their own device. The first one you all say yes to wins. Nobody needs an account.',
-  filters: 'Filters',
   noFilters: 'Any film or series',
   create: 'Start a round',
   joinTitle: 'Have a code?',
@@ -35,7 +34,6 @@ export const rounds = {
     you: '{{name}} (you)',
     host: 'Host',
     voteCount: 'Voted on {{position}} of {{total}}',
-    remove: 'Remove {{name}}',
     removeMessage: 'Their votes stop counting, so the rest of you can agree without them.',
     confirmRemove: 'Remove from round',
     leave: 'Leave round',

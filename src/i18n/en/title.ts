@@ -71,8 +71,6 @@ export const title = {
     episode: 'Episode {{number}}',
     specials: 'Specials',
     next: 'Next: S{{season}}E{{number}}, {{date}}',
-    today: 'Today',
-    tomorrow: 'Tomorrow',
     noDate: 'No air date',
     showPlot: '{{name}}. Show plot',
     hidePlot: '{{name}}. Hide plot',

@@ -8,6 +8,7 @@ import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {QueryView} from '../../components/states/QueryView';
 import {PosterGrid, PosterGridSkeleton} from '../../components/titles/PosterGrid';
+import {Toolbar} from '../../components/Toolbar';
 import {useBrowseQuery} from '../../hooks/browse';
 import {useToday} from '../../hooks/clock';
 import {sizes, spacing} from '../../styles/theme';
@@ -16,15 +17,15 @@ import {DecadeChips, YearStepper} from './YearControls';
 export function BrowseScreen(): ReactElement {
   const {t} = useTranslation();
   const [kind, setKind] = useState<TitleKind>('movie');
-  const [chosenYear, setChosenYear] = useState<number>();
-  const query = useBrowseQuery({kind, year: chosenYear});
+  const [selectedYear, setSelectedYear] = useState<number>();
+  const query = useBrowseQuery({kind, year: selectedYear});
   const currentYear = Number.parseInt(useToday(), 10);
-  const year = chosenYear ?? query.data?.year ?? currentYear;
-  const yearProps = {year, currentYear, onChange: setChosenYear};
+  const year = selectedYear ?? query.data?.year ?? currentYear;
+  const yearProps = {year, currentYear, onChange: setSelectedYear};
 
   return (
     <Screen title={t('discovery.browse.title')}>
-      <View style={styles.controls}>
+      <Toolbar style={styles.controls}>
         <YearStepper {...yearProps} />
         <View style={styles.kindToggle}>
           <SegmentedControl<TitleKind>
@@ -36,17 +37,17 @@ export function BrowseScreen(): ReactElement {
             onChange={setKind}
           />
         </View>
-      </View>
+      </Toolbar>
       <DecadeChips {...yearProps} />
       <PreferencesNote />
-      <View style={styles.wall}>
+      <View style={styles.grid}>
         <QueryView query={query} skeleton={<PosterGridSkeleton />}>
           {({titles}) => (
             <PosterGrid
               key={`${kind}:${year}`}
               titles={titles}
               paging={query}
-              onRefresh={() => query.refetch({throwOnError: true})}
+              onRefresh={query.refetch}
               ListEmptyComponent={
                 <NoTitlesState
                   icon="calendar-search"
@@ -63,14 +64,7 @@ export function BrowseScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    maxWidth: sizes.readableWidth,
-    paddingHorizontal: sizes.gutter,
-    paddingBottom: spacing.xs,
-  },
+  controls: {flexDirection: 'row', flexWrap: 'wrap', maxWidth: sizes.readableWidth},
   kindToggle: {flexGrow: 1, minWidth: 140},
-  wall: {flex: 1, marginTop: spacing.xs},
+  grid: {flex: 1, marginTop: spacing.xs},
 });

@@ -2,11 +2,11 @@ import {FIRST_CATALOGUE_YEAR} from '@foyer/core/catalogue/titleCard';
 import {listCatalogueDecades, listCatalogueYears} from '@foyer/core/discovery/years';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Chip, ChipGroup, ChipScroller} from '../../components/Chip';
 import {Icon} from '../../components/Icon';
-import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/Sheet';
+import {Stepper} from '../../components/Stepper';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {spacing} from '../../styles/theme';
@@ -21,34 +21,34 @@ interface YearControlProps {
 export function YearStepper({year, currentYear, onChange}: YearControlProps): ReactElement {
   const {t} = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const chooseYear = (chosenYear: number): void => {
+  const selectYear = (selectedYear: number): void => {
     setIsSheetVisible(false);
-    onChange(chosenYear);
+    onChange(selectedYear);
   };
 
   return (
-    <View style={styles.stepper}>
-      <IconButton
-        icon="chevron-left"
-        label={t('discovery.browse.previousYear')}
-        disabled={year <= FIRST_CATALOGUE_YEAR}
-        onPress={() => onChange(year - 1)}
-      />
-      <Touchable
-        label={t('discovery.browse.yearButton', {year})}
-        onPress={() => setIsSheetVisible(true)}
-        style={styles.year}>
-        <Text variant="title" style={styles.digits}>
-          {year}
-        </Text>
-        <Icon name="menu-down" color="textSecondary" />
-      </Touchable>
-      <IconButton
-        icon="chevron-right"
-        label={t('discovery.browse.nextYear')}
-        disabled={year >= currentYear}
-        onPress={() => onChange(year + 1)}
-      />
+    <>
+      <Stepper
+        previous={{
+          label: t('discovery.browse.previousYear'),
+          disabled: year <= FIRST_CATALOGUE_YEAR,
+          onPress: () => onChange(year - 1),
+        }}
+        next={{
+          label: t('discovery.browse.nextYear'),
+          disabled: year >= currentYear,
+          onPress: () => onChange(year + 1),
+        }}>
+        <Touchable
+          label={t('discovery.browse.yearButton', {year})}
+          onPress={() => setIsSheetVisible(true)}
+          style={styles.year}>
+          <Text variant="title" style={styles.digits}>
+            {year}
+          </Text>
+          <Icon name="menu-down" color="textSecondary" />
+        </Touchable>
+      </Stepper>
       <Sheet
         title={t('discovery.browse.chooseYear')}
         isVisible={isSheetVisible}
@@ -60,13 +60,13 @@ export function YearStepper({year, currentYear, onChange}: YearControlProps): Re
               role="radio"
               label={String(option)}
               isSelected={option === year}
-              onPress={() => chooseYear(option)}
+              onPress={() => selectYear(option)}
               style={styles.yearOption}
             />
           ))}
         </ChipGroup>
       </Sheet>
-    </View>
+    </>
   );
 }
 
@@ -79,7 +79,7 @@ export function DecadeChips({year, currentYear, onChange}: YearControlProps): Re
         <Chip
           key={decade}
           role="radio"
-          label={t('filters.decadeName', {decade})}
+          label={t('common.decade', {decade})}
           isSelected={year - (year % 10) === decade}
           onPress={() => onChange(decade)}
         />
@@ -89,14 +89,11 @@ export function DecadeChips({year, currentYear, onChange}: YearControlProps): Re
 }
 
 const styles = StyleSheet.create({
-  stepper: {flexGrow: 1, flexDirection: 'row', alignItems: 'center'},
   year: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    paddingLeft: spacing.sm,
   },
   digits: {fontVariant: ['tabular-nums']},
   yearOption: {flexGrow: 1, minWidth: '22%', justifyContent: 'center'},

@@ -7,18 +7,17 @@ import {
 import {foldText} from '@foyer/core/text';
 import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {SearchField} from '../../components/forms/SearchField';
 import {Screen} from '../../components/Screen';
 import {ScreenScroll} from '../../components/ScreenScroll';
 import {MessageState} from '../../components/states/MessageState';
 import {Text} from '../../components/Text';
 import {PosterGrid, PosterGridSkeleton} from '../../components/titles/PosterGrid';
+import {Toolbar} from '../../components/Toolbar';
 import {EmptyLibraryState} from '../../components/tracking/EmptyLibraryState';
 import {useLibraryTitles} from '../../hooks/library';
 import {syncLibrary} from '../../hooks/librarySync';
 import type {ScreenProps} from '../../navigation/routes';
-import {sizes, spacing} from '../../styles/theme';
 import {NotFoundScreen} from '../NotFound/NotFoundScreen';
 import {COLLECTION_STYLES} from './collectionStyles';
 
@@ -66,18 +65,18 @@ function Collection({name}: {name: CollectionName}): ReactElement {
       actions={
         titles.length > 0 && (
           <Text variant="detail" color="textMuted">
-            {t('library.titleCount', {count: titles.length})}
+            {t('common.titleCount', {count: titles.length})}
           </Text>
         )
       }>
       {(titles.length >= MIN_FILTERABLE_COUNT || filterText !== '') && (
-        <View style={styles.filter}>
+        <Toolbar>
           <SearchField
             label={t('library.collection.filter')}
             value={filterText}
             onChangeText={setFilterText}
           />
-        </View>
+        </Toolbar>
       )}
       {cards.length > 0 ? (
         <PosterGrid
@@ -96,7 +95,3 @@ export function CollectionScreen({route}: ScreenProps<'Collection'>): ReactEleme
   const name = COLLECTION_NAMES.find(candidate => candidate === route.params.name);
   return name ? <Collection name={name} /> : <NotFoundScreen />;
 }
-
-const styles = StyleSheet.create({
-  filter: {paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm},
-});

@@ -1,13 +1,12 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {NoTitlesState} from '../../components/discovery/NoTitlesState';
 import {PreferencesNote} from '../../components/discovery/PreferencesNote';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {MessageState} from '../../components/states/MessageState';
+import {Toolbar} from '../../components/Toolbar';
 import {useComingSoonQuery, useForYouQuery} from '../../hooks/comingSoon';
-import {sizes, spacing} from '../../styles/theme';
 import {ReleaseList} from './ReleaseList';
 
 const SEGMENTS = ['all', 'forYou'] as const;
@@ -59,18 +58,14 @@ export function ComingSoonScreen(): ReactElement {
       title={t(
         segment === 'all' ? 'common.tabs.ComingSoonTab' : 'discovery.comingSoon.forYouTitle',
       )}>
-      <View style={styles.segments}>
+      <Toolbar>
         <SegmentedControl<Segment>
           options={SEGMENTS.map(value => ({value, label: t(`discovery.comingSoon.${value}`)}))}
           value={segment}
           onChange={setSegment}
         />
-      </View>
+      </Toolbar>
       {segment === 'all' ? <AllReleases /> : <PersonalReleases />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: {paddingHorizontal: sizes.gutter, paddingBottom: spacing.xs},
-});

@@ -59,7 +59,7 @@ export function ReleaseList({query, paging, emptyState}: ReleaseListProps): Reac
           data={releases}
           extraData={today}
           paging={paging}
-          onRefresh={() => query.refetch({throwOnError: true})}
+          onRefresh={query.refetch}
           keyExtractor={({date, title, episodes}) => [date, title.id, episodes?.season].join()}
           renderItem={({item, index}) => (
             <ReleaseRow

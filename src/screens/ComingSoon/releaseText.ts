@@ -1,10 +1,10 @@
-import {countDaysBetween, type Day, hasDayPrecision, type PartialDate} from '@foyer/core/dates';
+import {type Day, hasDayPrecision, type PartialDate} from '@foyer/core/dates';
 import type {Release} from '@foyer/core/discovery/comingSoon';
 import {format} from 'date-fns/format';
 import {isSameYear} from 'date-fns/isSameYear';
 import {parseISO} from 'date-fns/parseISO';
 import {t} from 'i18next';
-import {formatDate, joinDetails} from '../../i18n/format';
+import {formatDate, formatRelativeDay, joinDetails} from '../../i18n/format';
 
 const MAX_GENRE_COUNT = 2;
 
@@ -15,12 +15,9 @@ export function formatDateHeading(date: PartialDate | null, today: Day): string 
   if (!hasDayPrecision(date)) {
     return t('discovery.comingSoon.approximateDate', {date: formatDate(date)});
   }
-  const dayCount = countDaysBetween(today, date);
-  if (dayCount === 0 || dayCount === 1) {
-    return t(dayCount === 0 ? 'discovery.comingSoon.today' : 'discovery.comingSoon.tomorrow');
-  }
   const day = parseISO(date);
-  return format(day, isSameYear(day, parseISO(today)) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
+  const pattern = isSameYear(day, parseISO(today)) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy';
+  return formatRelativeDay(date, today) ?? format(day, pattern);
 }
 
 export function formatReleaseDetails({title, episodes}: Release): string {

@@ -1,15 +1,14 @@
 import type {TitlePage} from '@foyer/core/catalogue/titlePage';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {SearchField} from '../../components/forms/SearchField';
 import {ScreenList} from '../../components/ScreenList';
 import {MessageState} from '../../components/states/MessageState';
 import {QueryView} from '../../components/states/QueryView';
 import {ListSkeleton} from '../../components/states/Skeleton';
 import {TitleRow} from '../../components/titles/TitleRow';
+import {Toolbar} from '../../components/Toolbar';
 import {useTitleSearch} from '../../hooks/search';
-import {sizes, spacing} from '../../styles/theme';
 
 interface TitlePickerProps {
   first: TitlePage;
@@ -22,13 +21,13 @@ export function TitlePicker({first, onPick}: TitlePickerProps): ReactElement {
   const [text, setText] = useState('');
   return (
     <>
-      <View style={styles.field}>
+      <Toolbar>
         <SearchField
           label={t('discovery.compare.search', {name: first.name})}
           value={text}
           onChangeText={setText}
         />
-      </View>
+      </Toolbar>
       <QueryView query={useTitleSearch(text)} skeleton={<ListSkeleton />}>
         {titles => (
           <ScreenList
@@ -48,7 +47,3 @@ export function TitlePicker({first, onPick}: TitlePickerProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: {paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm},
-});

@@ -9,10 +9,10 @@ import {TitleQueryView} from '../../components/detail/TitleQueryView';
 import {SearchField} from '../../components/forms/SearchField';
 import {Screen} from '../../components/Screen';
 import {ScreenList} from '../../components/ScreenList';
-import {Section} from '../../components/Section';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {MessageState} from '../../components/states/MessageState';
 import {Text} from '../../components/Text';
+import {Toolbar} from '../../components/Toolbar';
 import type {RefreshHandler} from '../../components/useRefreshControl';
 import {useTitleQuery} from '../../hooks/titles';
 import {formatRoles} from '../../i18n/credits';
@@ -50,7 +50,7 @@ function CreditList({
 
   return (
     <>
-      <Section>
+      <Toolbar>
         <SearchField
           label={t('title.cast.filter')}
           value={filterText}
@@ -61,7 +61,7 @@ function CreditList({
           value={selectedGroup}
           onChange={setSelectedGroup}
         />
-      </Section>
+      </Toolbar>
       <ScreenList
         data={rows}
         getItemType={row => typeof row}

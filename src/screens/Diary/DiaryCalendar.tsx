@@ -3,8 +3,8 @@ import {type DiaryItem, isWatchedIn, listDiaryPeriods, toMonth} from '@foyer/cor
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import {IconButton} from '../../components/IconButton';
 import {ScreenList} from '../../components/ScreenList';
+import {Stepper} from '../../components/Stepper';
 import {Text} from '../../components/Text';
 import {useToday} from '../../hooks/clock';
 import {syncLibrary} from '../../hooks/librarySync';
@@ -45,28 +45,24 @@ export function DiaryCalendar({items}: {items: DiaryItem[]}): ReactElement {
 
   const calendar = (
     <View style={[styles.calendar, {width}]}>
-      <View style={styles.header}>
-        <IconButton
-          icon="chevron-left"
-          label={t('library.diary.earlierMonth')}
-          disabled={!earlierMonth}
-          onPress={() => showMonth(earlierMonth ?? month)}
-        />
-        <View style={styles.title}>
-          <Text role="heading" variant="heading" align="center">
-            {formatDate(month)}
-          </Text>
-          <Text variant="detail" color="textMuted" align="center">
-            {t('library.viewingCount', {count: monthItems.length})}
-          </Text>
-        </View>
-        <IconButton
-          icon="chevron-right"
-          label={t('library.diary.laterMonth')}
-          disabled={!laterMonth}
-          onPress={() => showMonth(laterMonth ?? month)}
-        />
-      </View>
+      <Stepper
+        previous={{
+          label: t('library.diary.earlierMonth'),
+          disabled: !earlierMonth,
+          onPress: () => showMonth(earlierMonth ?? month),
+        }}
+        next={{
+          label: t('library.diary.laterMonth'),
+          disabled: !laterMonth,
+          onPress: () => showMonth(laterMonth ?? month),
+        }}>
+        <Text role="heading" variant="heading" align="center">
+          {formatDate(month)}
+        </Text>
+        <Text variant="detail" color="textMuted" align="center">
+          {t('library.viewingCount', {count: monthItems.length})}
+        </Text>
+      </Stepper>
       <MonthGrid
         month={month}
         items={monthItems}
@@ -90,6 +86,4 @@ export function DiaryCalendar({items}: {items: DiaryItem[]}): ReactElement {
 
 const styles = StyleSheet.create({
   calendar: {alignSelf: 'center', gap: spacing.md, paddingVertical: spacing.md},
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  title: {flex: 1},
 });

@@ -1,14 +1,13 @@
 import {listDiary} from '@foyer/core/library/diary';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Screen} from '../../components/Screen';
 import {ScreenScroll} from '../../components/ScreenScroll';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {Toolbar} from '../../components/Toolbar';
 import {EmptyLibraryState} from '../../components/tracking/EmptyLibraryState';
 import {useLibraryTitles} from '../../hooks/library';
 import {syncLibrary} from '../../hooks/librarySync';
-import {sizes, spacing} from '../../styles/theme';
 import {DiaryCalendar} from './DiaryCalendar';
 import {DiaryList} from './DiaryList';
 
@@ -25,13 +24,13 @@ export function DiaryScreen(): ReactElement {
     <Screen isNarrow title={t('library.diary.title')}>
       {items.length > 0 ? (
         <>
-          <View style={styles.modes}>
+          <Toolbar>
             <SegmentedControl
               options={MODES.map(value => ({value, label: t(`library.diary.${value}`)}))}
               value={mode}
               onChange={value => setMode(value)}
             />
-          </View>
+          </Toolbar>
           <DiaryView items={items} />
         </>
       ) : (
@@ -46,7 +45,3 @@ export function DiaryScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  modes: {paddingHorizontal: sizes.gutter, paddingBottom: spacing.xs},
-});

@@ -57,7 +57,7 @@ export function FilmographyControls({
       ...renderChips('kind', summary.kinds, kind => t(`common.kindPlural.${kind}`)),
     ],
     decades: renderChips('decade', page.kind === 'studio' ? summary.decades : [], decade =>
-      t('filmography.decade', {decade}),
+      t('common.decade', {decade}),
     ),
     tracking: renderChips(
       'tracking',

@@ -95,9 +95,7 @@ export function FilmographyList({
             <MessageState
               icon="filmstrip"
               title={t('filmography.empty')}
-              action={
-                onClearFilters && {label: t('filmography.clearFilters'), onPress: onClearFilters}
-              }
+              action={onClearFilters && {label: t('common.clearFilters'), onPress: onClearFilters}}
             />
           )}
         </QueryView>

@@ -47,7 +47,7 @@ export const FilmographyOverview = memo(function FilmographyOverview({
               <PersonTile
                 name={item.name}
                 portraitUrl={item.portraitUrl}
-                part={t('filmography.titleCount', {count: item.titleCount})}
+                part={t('common.titleCount', {count: item.titleCount})}
                 note={kind === 'person' ? t(`title.roles.${item.role}`) : null}
                 onPress={() => navigation.push('SharedTitles', {kind, id, personId: item.id})}
               />

@@ -5,19 +5,10 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Section} from '../../components/Section';
+import {Statistic} from '../../components/Statistic';
 import {Text} from '../../components/Text';
+import {formatNumber} from '../../i18n/format';
 import {spacing} from '../../styles/theme';
-
-function Stat({value, label}: {value: string; label: string}): ReactElement {
-  return (
-    <View accessible style={styles.stat}>
-      <Text variant="title">{value}</Text>
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 export function FilmographyStats({summary}: {summary: FilmographySummary}): ReactElement {
   const {t} = useTranslation();
@@ -30,18 +21,18 @@ export function FilmographyStats({summary}: {summary: FilmographySummary}): Reac
     <Section>
       <Card>
         <View style={styles.stats}>
-          <Stat
-            value={titleCount.toLocaleString('en')}
+          <Statistic
+            value={formatNumber(titleCount)}
             label={t('filmography.stats.titles', {count: titleCount})}
           />
           {scoredCount > 0 && (
-            <Stat
+            <Statistic
               value={(scoreTotal / scoredCount).toFixed(1)}
               label={t('filmography.stats.averageScore')}
             />
           )}
           {bestYear && yearlyScores.length > 1 && (
-            <Stat value={String(bestYear.year)} label={t('filmography.stats.bestYear')} />
+            <Statistic value={String(bestYear.year)} label={t('filmography.stats.bestYear')} />
           )}
         </View>
         {seenCount !== null && (
@@ -59,6 +50,5 @@ export function FilmographyStats({summary}: {summary: FilmographySummary}): Reac
 
 const styles = StyleSheet.create({
   stats: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg},
-  stat: {flexGrow: 1},
   seen: {gap: spacing.sm, marginTop: spacing.sm},
 });

@@ -23,9 +23,9 @@ function CreateSection({onCreate}: {onCreate(code: string): void}): ReactElement
   const {t} = useTranslation();
   const {familyMode} = usePreferences();
   const createRound = useCreateRoundMutation();
-  const [chosenFilters, setChosenFilters] = useState<FilterValues>({});
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const filters = {...chosenFilters, family: familyMode || chosenFilters.family};
+  const [selectedFilters, setSelectedFilters] = useState<FilterValues>({});
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const filters = {...selectedFilters, family: familyMode || selectedFilters.family};
 
   const startRound = (): void =>
     createRound.mutate(toTitleFilters(filters, new Date()), {
@@ -38,9 +38,9 @@ function CreateSection({onCreate}: {onCreate(code: string): void}): ReactElement
       <Card>
         <ListRow
           icon="tune-variant"
-          label={t('rounds.filters')}
+          label={t('filters.title')}
           detail={describeFilters(filters) || t('rounds.noFilters')}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={() => setIsSheetVisible(true)}
         />
       </Card>
       <Button
@@ -50,10 +50,10 @@ function CreateSection({onCreate}: {onCreate(code: string): void}): ReactElement
         onPress={startRound}
       />
       <FilterSheet
-        isVisible={isSheetOpen}
-        value={chosenFilters}
-        onApply={setChosenFilters}
-        onDismiss={() => setIsSheetOpen(false)}
+        isVisible={isSheetVisible}
+        value={selectedFilters}
+        onApply={setSelectedFilters}
+        onDismiss={() => setIsSheetVisible(false)}
       />
     </Section>
   );

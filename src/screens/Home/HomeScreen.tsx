@@ -44,8 +44,7 @@ export function HomeScreen(): ReactElement {
   const {top} = useSafeAreaInsets();
   return (
     <>
-      <ScreenScroll
-        onRefresh={() => Promise.all([query.refetch({throwOnError: true}), syncLibrary()])}>
+      <ScreenScroll onRefresh={options => Promise.all([query.refetch(options), syncLibrary()])}>
         <HomeHeader pick={query.data?.pick} isLoading={query.isPending} />
         <OfflineBanner />
         <Shortcuts />

@@ -14,7 +14,7 @@ const SHORTCUTS = [
     screen: 'GroupPick',
     icon: 'account-group-outline',
     color: 'pink',
-    labelKey: 'discovery.home.groupPick',
+    labelKey: 'rounds.title',
   },
   {screen: 'Browse', icon: 'view-grid-outline', color: 'cyan', labelKey: 'discovery.browse.title'},
 ] as const;

@@ -5,6 +5,7 @@ import {Card} from '../../components/Card';
 import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
+import {formatNumber} from '../../i18n/format';
 
 const COUNT_ICONS: [keyof ImportCounts, IconName][] = [
   ['viewings', 'calendar-check-outline'],
@@ -29,7 +30,7 @@ export function AddedCounts({report}: {report: ImportReport}): ReactElement {
           key={name}
           icon={icon}
           label={t(`imports.added.${name}`)}
-          trailing={<Text variant="heading">{added[name].toLocaleString('en')}</Text>}
+          trailing={<Text variant="heading">{formatNumber(added[name])}</Text>}
         />
       ))}
       {pendingRowCount > 0 && (

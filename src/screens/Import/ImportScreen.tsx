@@ -11,10 +11,10 @@ import {SignInPrompt} from '../../components/states/SignInPrompt';
 import {Text} from '../../components/Text';
 import {useIsOnline} from '../../hooks/connection';
 import {usePendingImportQuery} from '../../hooks/imports';
+import {useIsSignedIn} from '../../hooks/session';
 import {runAsMember} from '../../services/memberActions';
 import {showError} from '../../services/notices';
 import {getPlatform, type PickedFile} from '../../services/platform';
-import {useSession} from '../../store/session';
 import {FileImport} from './FileImport';
 import {UnmatchedSection} from './UnmatchedSection';
 
@@ -68,7 +68,7 @@ function MemberImport(): ReactElement {
 
 export function ImportScreen(): ReactElement {
   const {t} = useTranslation();
-  const isSignedIn = useSession(state => state.token !== null);
+  const isSignedIn = useIsSignedIn();
   return (
     <Screen isNarrow title={t('imports.title')} offlineMessage={t('imports.offline')}>
       <ScreenScroll>

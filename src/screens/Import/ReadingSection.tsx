@@ -59,7 +59,7 @@ export function ReadingSection({
           {t('imports.example', {
             reading: joinDetails([
               formatRowName(example),
-              example.rating && t('imports.stars', {count: example.rating}),
+              example.rating && t('library.rating.stars', {count: example.rating}),
               example.watchedOn && formatDate(example.watchedOn),
             ]),
           })}

@@ -7,6 +7,7 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {formatNumber} from '../../i18n/format';
 import {usePaneWidth} from '../../navigation/layout';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
 import {sizes, spacing} from '../../styles/theme';
@@ -27,12 +28,12 @@ export function CollectionTiles({titles}: {titles: LibraryTitle[]}): ReactElemen
         return (
           <Touchable
             key={name}
-            label={`${label}, ${t('library.titleCount', {count})}`}
+            label={`${label}, ${t('common.titleCount', {count})}`}
             onPress={() => navigation.push('Collection', {name})}
             style={[styles.tile, {flexBasis}]}>
             <Card style={styles.card}>
               <View style={styles.header}>
-                <Text variant="title">{count.toLocaleString()}</Text>
+                <Text variant="title">{formatNumber(count)}</Text>
                 <Icon name={icon} size={22} color={color} />
               </View>
               <Text variant="label" color="textSecondary">

@@ -46,12 +46,12 @@ function LibraryLinks(): ReactElement {
       />
       <ListRow
         icon="format-list-bulleted"
-        label={t('library.lists')}
+        label={t('lists.title')}
         onPress={() => navigation.push('Lists')}
       />
       <ListRow
         icon="text-search"
-        label={t('library.savedSearches')}
+        label={t('savedSearches.title')}
         onPress={() => navigation.push('SavedSearches')}
         {...newMatchProps}
       />

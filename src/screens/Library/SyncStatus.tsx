@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {SignInCard} from '../../components/SignInCard';
 import {Text} from '../../components/Text';
 import {useIsOnline} from '../../hooks/connection';
 import {useUnsentWriteCount} from '../../hooks/librarySync';
-import {openSignIn} from '../../navigation/rootNavigation';
 import {deviceLibrary, useLibrary} from '../../store/library';
 import {useSession} from '../../store/session';
 import {spacing} from '../../styles/theme';
@@ -47,20 +47,7 @@ export function SyncStatus(): ReactElement {
   const isQueueBlocked = !isOnline || hasSyncFailed || !token || account?.entitlement === 'lapsed';
   return (
     <>
-      {!token && (
-        <Card>
-          <Text variant="strong">{t('library.guest.title')}</Text>
-          <Text variant="detail" color="textSecondary">
-            {t('library.guest.message')}
-          </Text>
-          <Button
-            variant="primary"
-            label={t('common.signIn')}
-            onPress={openSignIn}
-            style={styles.button}
-          />
-        </Card>
-      )}
+      {!token && <SignInCard />}
       {account && isQueueBlocked && unsentCount > 0 && (
         <Text role="status" variant="detail" color="textSecondary">
           {t('library.unsent', {count: unsentCount})}

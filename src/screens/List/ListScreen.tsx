@@ -59,7 +59,7 @@ function ItemRow({listId, item}: {listId: string; item: ListItem}): ReactElement
       trailing={
         <IconButton
           icon="minus"
-          label={t('lists.items.remove', {name: title.name})}
+          label={t('common.removeNamed', {name: title.name})}
           disabled={isPending || !isOnline}
           onPress={() => runAsMember(removeItem)}
         />

@@ -3,11 +3,10 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {SingleFieldForm} from '../../components/forms/SingleFieldForm';
+import {SingleFieldSheet} from '../../components/forms/SingleFieldSheet';
 import {SharedListScreen} from '../../components/lists/SharedListScreen';
 import {ScreenScroll} from '../../components/ScreenScroll';
 import {Section} from '../../components/Section';
-import {Sheet} from '../../components/Sheet';
 import {
   useDeleteListMutation,
   useListQuery,
@@ -24,24 +23,24 @@ import {MembersSection} from './MembersSection';
 function RenameButton({list}: {list: SharedList}): ReactElement {
   const {t} = useTranslation();
   const renameList = useRenameListMutation(list.id);
-  const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = (): void => setIsOpen(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = (): void => setIsSheetVisible(false);
   return (
     <>
       <Button
         label={t('lists.settings.rename')}
-        onPress={() => runAsMember(() => setIsOpen(true))}
+        onPress={() => runAsMember(() => setIsSheetVisible(true))}
       />
-      <Sheet title={t('lists.settings.rename')} isVisible={isOpen} onDismiss={closeSheet}>
-        <SingleFieldForm
-          autoFocus
-          label={t('lists.name')}
-          defaultValue={list.name}
-          schema={listNameSchema}
-          submitLabel={t('common.save')}
-          onSubmit={name => renameList.mutateAsync(name).then(closeSheet)}
-        />
-      </Sheet>
+      <SingleFieldSheet
+        title={t('lists.settings.rename')}
+        isVisible={isSheetVisible}
+        onDismiss={closeSheet}
+        label={t('lists.name')}
+        defaultValue={list.name}
+        schema={listNameSchema}
+        submitLabel={t('common.save')}
+        onSubmit={name => renameList.mutateAsync(name).then(closeSheet)}
+      />
     </>
   );
 }
@@ -52,12 +51,12 @@ function DeleteOrLeaveButton({list, userId}: {list: SharedList; userId: string})
   const navigation = useStackNavigation();
   const deleteList = useDeleteListMutation(list.id);
   const removeMember = useRemoveMemberMutation(list.id);
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const action = list.role === 'owner' ? 'delete' : 'leave';
   const label = t(`lists.settings.${action}`);
 
   const confirmAction = (): void => {
-    setIsOpen(false);
+    setIsSheetVisible(false);
     const request =
       action === 'delete' ? deleteList.mutateAsync() : removeMember.mutateAsync(userId);
     request.then(() => navigation.popTo('Lists'), showError);
@@ -69,15 +68,15 @@ function DeleteOrLeaveButton({list, userId}: {list: SharedList; userId: string})
         variant="danger"
         label={label}
         isLoading={deleteList.isPending || removeMember.isPending}
-        onPress={() => runAsMember(() => setIsOpen(true))}
+        onPress={() => runAsMember(() => setIsSheetVisible(true))}
       />
       <ConfirmSheet
         title={label}
         message={t(`lists.settings.${action}Message`, {name: list.name})}
         confirmLabel={label}
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         onConfirm={confirmAction}
-        onDismiss={() => setIsOpen(false)}
+        onDismiss={() => setIsSheetVisible(false)}
       />
     </>
   );

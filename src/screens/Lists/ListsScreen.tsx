@@ -1,25 +1,25 @@
 import {inviteCodeSchema, listNameSchema, type ListSummary} from '@foyer/core/lists/list';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {SingleFieldForm} from '../../components/forms/SingleFieldForm';
+import {ButtonRow} from '../../components/ButtonRow';
+import {SingleFieldSheet} from '../../components/forms/SingleFieldSheet';
 import {ListRow} from '../../components/ListRow';
 import {GuestListsScreen} from '../../components/lists/GuestListsScreen';
 import {Screen} from '../../components/Screen';
 import {ScreenList} from '../../components/ScreenList';
-import {Sheet} from '../../components/Sheet';
 import {MessageState} from '../../components/states/MessageState';
 import {QueryView} from '../../components/states/QueryView';
 import {ListSkeleton} from '../../components/states/Skeleton';
 import {Poster} from '../../components/titles/Poster';
 import {ROW_POSTER_WIDTH} from '../../components/titles/TitleRow';
+import {Toolbar} from '../../components/Toolbar';
 import {useCreateListMutation, useListsQuery} from '../../hooks/lists';
+import {useIsSignedIn} from '../../hooks/session';
 import {joinDetails} from '../../i18n/format';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
 import {runAsMember} from '../../services/memberActions';
-import {useSession} from '../../store/session';
-import {sizes, spacing} from '../../styles/theme';
+import {sizes} from '../../styles/theme';
 
 function SummaryRow({list}: {list: ListSummary}): ReactElement {
   const {t} = useTranslation();
@@ -29,7 +29,7 @@ function SummaryRow({list}: {list: ListSummary}): ReactElement {
     <ListRow
       label={list.name}
       detail={joinDetails([
-        t('lists.itemCount', {count: list.itemCount}),
+        t('common.titleCount', {count: list.itemCount}),
         t('lists.memberCount', {count: list.memberCount}),
       ])}
       leading={<Poster title={cover} width={ROW_POSTER_WIDTH} />}
@@ -66,7 +66,7 @@ function ListSummaries(): ReactElement {
 export function ListsScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const isSignedIn = useSession(state => state.token !== null);
+  const isSignedIn = useIsSignedIn();
   const createList = useCreateListMutation();
   const [openSheet, setOpenSheet] = useState<'create' | 'join'>();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -86,55 +86,39 @@ export function ListsScreen(): ReactElement {
   }
   return (
     <Screen isNarrow title={t('lists.title')} offlineMessage={t('lists.offline')}>
-      <View style={styles.buttons}>
-        <Button
-          variant="primary"
-          icon="plus"
-          label={t('lists.newList')}
-          onPress={() => runAsMember(() => setOpenSheet('create'))}
-          style={styles.button}
-        />
-        <Button
-          label={t('lists.invite.enterCode')}
-          onPress={() => setOpenSheet('join')}
-          style={styles.button}
-        />
-      </View>
+      <Toolbar>
+        <ButtonRow>
+          <Button
+            variant="primary"
+            icon="plus"
+            label={t('lists.newList')}
+            onPress={() => runAsMember(() => setOpenSheet('create'))}
+          />
+          <Button label={t('lists.invite.enterCode')} onPress={() => setOpenSheet('join')} />
+        </ButtonRow>
+      </Toolbar>
       <ListSummaries />
-      <Sheet title={t('lists.newList')} isVisible={openSheet === 'create'} onDismiss={closeSheet}>
-        <SingleFieldForm
-          autoFocus
-          label={t('lists.name')}
-          schema={listNameSchema}
-          submitLabel={t('lists.create')}
-          onSubmit={submitName}
-        />
-      </Sheet>
-      <Sheet
+      <SingleFieldSheet
+        title={t('lists.newList')}
+        isVisible={openSheet === 'create'}
+        onDismiss={closeSheet}
+        label={t('lists.name')}
+        schema={listNameSchema}
+        submitLabel={t('lists.create')}
+        onSubmit={submitName}
+      />
+
+      <SingleFieldSheet
         title={t('lists.invite.enterCode')}
         isVisible={openSheet === 'join'}
-        onDismiss={closeSheet}>
-        <SingleFieldForm
-          autoFocus
-          autoCapitalize="characters"
-          autoCorrect={false}
-          label={t('lists.invite.code')}
-          schema={inviteCodeSchema}
-          submitLabel={t('lists.invite.continue')}
-          onSubmit={submitCode}
-        />
-      </Sheet>
+        onDismiss={closeSheet}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        label={t('lists.invite.code')}
+        schema={inviteCodeSchema}
+        submitLabel={t('common.continue')}
+        onSubmit={submitCode}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingHorizontal: sizes.gutter,
-    paddingBottom: spacing.md,
-  },
-  button: {flexGrow: 1},
-});

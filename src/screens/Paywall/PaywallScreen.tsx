@@ -9,6 +9,7 @@ import {ScreenScroll} from '../../components/ScreenScroll';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useAccountRefresh} from '../../hooks/account';
+import {useAnnouncement} from '../../hooks/announcement';
 import {formatPlanStatus} from '../../i18n/formatPlan';
 import {getPlatform} from '../../services/platform';
 import {useSession} from '../../store/session';
@@ -20,17 +21,14 @@ export function PaywallScreen(): ReactElement {
   const account = useSession(state => state.account);
   const {billing} = getPlatform();
   const isActive = account?.entitlement === 'active';
+  const planStatus = account && formatPlanStatus(account);
   useAccountRefresh();
-
+  useAnnouncement(planStatus);
   return (
     <Screen title={t('account.plan.title')} offlineMessage={t('account.paywall.offline')} isNarrow>
       <ScreenScroll>
         <Section>
-          {account && (
-            <Text variant="display" aria-live="polite">
-              {formatPlanStatus(account)}
-            </Text>
-          )}
+          <Text variant="display">{planStatus}</Text>
           <Text color="textSecondary">
             {t(isActive ? 'account.paywall.activeIntro' : 'account.paywall.intro')}
           </Text>

@@ -42,7 +42,7 @@ export function DataSection(): ReactElement {
       <Card>
         <ListRow
           icon="file-import-outline"
-          label={t('account.data.import')}
+          label={t('imports.title')}
           detail={t('account.data.importDetail')}
           onPress={() => navigation.push('Import')}
         />

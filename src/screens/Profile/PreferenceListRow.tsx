@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {Chip, ChipGroup} from '../../components/Chip';
 import {ErrorText} from '../../components/forms/ErrorText';
+import {MultiSelectChips} from '../../components/forms/MultiSelectChips';
 import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
@@ -31,10 +31,6 @@ export function PreferenceListRow({name, icon, options}: PreferenceListRowProps)
     setIsEditing(true);
   };
   const closeSheet = (): void => setIsEditing(false);
-  const toggleOption = (option: string): void =>
-    setDraftValues(values =>
-      values.includes(option) ? values.filter(value => value !== option) : [...values, option],
-    );
 
   return (
     <>
@@ -66,21 +62,12 @@ export function PreferenceListRow({name, icon, options}: PreferenceListRowProps)
         <Text variant="detail" color="textSecondary">
           {t('account.preferences.scope')}
         </Text>
-        <ChipGroup>
-          <Chip
-            label={t(`account.preferences.${name}.all`)}
-            isSelected={draftValues.length === 0}
-            onPress={() => setDraftValues([])}
-          />
-          {options.map(option => (
-            <Chip
-              key={option}
-              label={option}
-              isSelected={draftValues.includes(option)}
-              onPress={() => toggleOption(option)}
-            />
-          ))}
-        </ChipGroup>
+        <MultiSelectChips
+          options={options.map(value => ({value, label: value}))}
+          values={draftValues}
+          emptyLabel={t(`account.preferences.${name}.all`)}
+          onChange={setDraftValues}
+        />
       </Sheet>
     </>
   );

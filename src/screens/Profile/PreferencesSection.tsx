@@ -19,8 +19,8 @@ function FamilyModeRow(): ReactElement {
   return (
     <SwitchRow
       icon="human-male-child"
-      label={t('account.preferences.familyMode')}
-      detail={t('account.preferences.familyModeDetail')}
+      label={t('filters.family')}
+      detail={t('filters.familyDetail')}
       value={Boolean((isPending ? variables : preferences).familyMode)}
       onChange={familyMode => mutate({familyMode}, {onError: showError})}
     />
@@ -52,7 +52,7 @@ export function PreferencesSection(): ReactElement {
         <PreferenceListRow name="prefLanguages" icon="translate" options={COMMON_LANGUAGES} />
         <ListRow
           icon="television-play"
-          label={t('account.preferences.watch')}
+          label={t('watch.title')}
           detail={t('account.preferences.watchDetail')}
           onPress={() => navigation.push('WatchSettings')}
         />

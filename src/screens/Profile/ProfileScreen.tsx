@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
 import {ScreenScroll} from '../../components/ScreenScroll';
+import {Section} from '../../components/Section';
+import {SignInCard} from '../../components/SignInCard';
 import {useAccountRefresh} from '../../hooks/account';
 import {useSession} from '../../store/session';
 import {AboutSection} from './AboutSection';
@@ -9,7 +11,6 @@ import {AccountSection} from './AccountSection';
 import {DataSection} from './DataSection';
 import {MemberSection} from './MemberSection';
 import {PreferencesSection} from './PreferencesSection';
-import {SignInSection} from './SignInSection';
 
 export function ProfileScreen(): ReactElement {
   const {t} = useTranslation();
@@ -23,7 +24,9 @@ export function ProfileScreen(): ReactElement {
         {isSignedIn ? (
           <MemberSection account={account} />
         ) : (
-          <SignInSection expiredAccount={account} />
+          <Section>
+            <SignInCard />
+          </Section>
         )}
         <PreferencesSection />
         {isSignedIn && <DataSection />}

@@ -3,14 +3,11 @@ import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {IconButton} from '../../components/IconButton';
-import {ListRow} from '../../components/ListRow';
-import {Portrait} from '../../components/Portrait';
+import {MemberRow} from '../../components/MemberRow';
 import {Section} from '../../components/Section';
 import {useLeaveRoundMutation, useRemoveParticipantMutation} from '../../hooks/rounds';
 import {joinDetails} from '../../i18n/format';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
-import {sizes} from '../../styles/theme';
 import type {RoundSectionProps} from './VotingSection';
 
 function getParticipantName({displayName, joinOrder}: Participant): string {
@@ -40,8 +37,9 @@ export function PeopleSection({round, roundToken}: RoundSectionProps): ReactElem
     const name = getParticipantName(participant);
     const isSelf = participant.id === ownId;
     return (
-      <ListRow
+      <MemberRow
         key={participant.id}
+        name={name}
         label={isSelf ? t('rounds.people.you', {name}) : name}
         detail={joinDetails([
           participant.id === hostId && t('rounds.people.host'),
@@ -50,16 +48,8 @@ export function PeopleSection({round, roundToken}: RoundSectionProps): ReactElem
             total: round.stack.length,
           }),
         ])}
-        leading={<Portrait name={name} size={sizes.touchTarget} />}
-        trailing={
-          ownId === hostId &&
-          !isSelf && (
-            <IconButton
-              icon="account-minus-outline"
-              label={t('rounds.people.remove', {name})}
-              onPress={() => setSelectedParticipant(participant)}
-            />
-          )
+        onRemove={
+          ownId === hostId && !isSelf ? () => setSelectedParticipant(participant) : undefined
         }
       />
     );
@@ -77,7 +67,7 @@ export function PeopleSection({round, roundToken}: RoundSectionProps): ReactElem
         onPress={() => setIsLeaving(true)}
       />
       <ConfirmSheet
-        title={t('rounds.people.remove', {
+        title={t('common.removeNamed', {
           name: selectedParticipant ? getParticipantName(selectedParticipant) : '',
         })}
         message={t('rounds.people.removeMessage')}

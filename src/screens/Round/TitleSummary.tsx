@@ -1,16 +1,15 @@
 import type {RoundTitle} from '@foyer/core/rounds/round';
-import {type ReactElement, useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
 import {ScoreLabel} from '../../components/titles/ScoreLabel';
+import {useAnnouncement} from '../../hooks/announcement';
 import {formatTitleDetails, joinDetails} from '../../i18n/format';
 import {spacing} from '../../styles/theme';
 
 export function TitleSummary({title}: {title: RoundTitle}): ReactElement {
   // A screen reader's focus stays on the vote button while the title changes.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title.name);
-  }, [title.name]);
+  useAnnouncement(title.name);
 
   return (
     <View style={styles.summary}>

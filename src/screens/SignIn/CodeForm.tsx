@@ -77,7 +77,7 @@ export function CodeForm({recipient, onChangeRecipient, onSignedIn}: CodeFormPro
         />
         <Button
           variant="primary"
-          label={t('account.signIn.submitCode')}
+          label={t('common.continue')}
           isLoading={signIn.isPending}
           onPress={submitForm}
         />

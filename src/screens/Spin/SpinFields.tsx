@@ -43,7 +43,7 @@ export function SpinFields({filters, onChange}: SpinFieldsProps): ReactElement {
             label={t('filters.decade')}
             options={[
               {value: undefined, label: t('common.any')},
-              ...decades.map(decade => ({value: decade, label: t('filters.decadeName', {decade})})),
+              ...decades.map(decade => ({value: decade, label: t('common.decade', {decade})})),
             ]}
             value={filters.decade}
             onChange={decade => onChange({decade})}

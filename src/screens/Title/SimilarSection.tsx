@@ -1,13 +1,14 @@
 import type {TitlePage} from '@foyer/core/catalogue/titlePage';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {Section} from '../../components/Section';
 import {PosterRow} from '../../components/titles/PosterRow';
 import {formatSimilarityReason} from '../../i18n/similarity';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
-import {sizes, spacing} from '../../styles/theme';
+import {sizes} from '../../styles/theme';
 import {useFamilyFilter} from './useFamilyFilter';
 
 export function SimilarSection({title}: {title: TitlePage}): ReactElement {
@@ -29,30 +30,20 @@ export function SimilarSection({title}: {title: TitlePage}): ReactElement {
           getCaption={(_title, index) => reasons[index]}
         />
       )}
-      <View style={styles.buttons}>
+      <ButtonRow style={styles.buttons}>
         <Button
           icon="movie-open-plus-outline"
           label={t('title.doubleBill')}
           onPress={() => navigation.push('DoubleBill', {id: title.id})}
-          style={styles.button}
         />
         <Button
           icon="compare-horizontal"
           label={t('title.compare')}
           onPress={() => navigation.push('Compare', {id: title.id})}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingHorizontal: sizes.gutter,
-  },
-  button: {flexGrow: 1},
-});
+const styles = StyleSheet.create({buttons: {paddingHorizontal: sizes.gutter}});

@@ -32,7 +32,10 @@ export function TitleScreen({route}: ScreenProps<'Title'>): ReactElement {
       path={`title/${id}`}
       webUrl={`https://www.imdb.com/title/${id}/`}>
       {scrollProps => (
-        <ScreenScroll ref={scrollRef} onRefresh={() => refreshTitle(id)} {...scrollProps}>
+        <ScreenScroll
+          ref={scrollRef}
+          onRefresh={options => refreshTitle(id, options)}
+          {...scrollProps}>
           {card ? <TitleHero card={card} page={page} /> : <View style={{height: barHeight}} />}
           {page && <TitleBody title={page} onSeasonsLayout={handleSeasonsLayout} />}
           {!page && error && <DetailError error={error} onRetry={refetch} />}

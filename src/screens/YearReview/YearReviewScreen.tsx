@@ -8,30 +8,19 @@ import {Chip, ChipScroller} from '../../components/Chip';
 import {Screen} from '../../components/Screen';
 import {ScreenScroll} from '../../components/ScreenScroll';
 import {Section} from '../../components/Section';
-import {Text} from '../../components/Text';
+import {Statistic, type StatisticProps} from '../../components/Statistic';
 import {EmptyLibraryState} from '../../components/tracking/EmptyLibraryState';
 import {useToday} from '../../hooks/clock';
 import {useLibraryTitles} from '../../hooks/library';
 import {syncLibrary} from '../../hooks/librarySync';
-import {joinDetails} from '../../i18n/format';
-import {type ColorName, spacing} from '../../styles/theme';
+import {formatNumber, joinDetails} from '../../i18n/format';
+import {spacing} from '../../styles/theme';
 import {RatingHistogram} from './RatingHistogram';
 
-interface StatisticProps {
-  label: string;
-  value: string;
-  color: ColorName;
-}
-
-function Statistic({label, value, color}: StatisticProps): ReactElement {
+function StatisticCard(props: StatisticProps): ReactElement {
   return (
-    <Card accessible role="group" aria-label={`${label}: ${value}`} style={styles.statistic}>
-      <Text variant="display" color={color} maxFontSizeMultiplier={1.4}>
-        {value}
-      </Text>
-      <Text variant="label" color="textSecondary">
-        {label}
-      </Text>
+    <Card style={styles.card}>
+      <Statistic isLarge {...props} />
     </Card>
   );
 }
@@ -43,23 +32,23 @@ function ReviewSections({review}: {review: YearReview}): ReactElement {
     <>
       <Section>
         <View style={styles.statistics}>
-          <Statistic
+          <StatisticCard
             label={t('library.review.viewings', {count: viewingCount})}
-            value={viewingCount.toLocaleString()}
+            value={formatNumber(viewingCount)}
             color="success"
           />
-          <Statistic
+          <StatisticCard
             label={t('library.review.hours')}
-            value={(totalMinutes / 60).toLocaleString(undefined, {maximumFractionDigits: 1})}
+            value={formatNumber(totalMinutes / 60)}
             color="cyan"
           />
           {favoriteDecade && (
-            <Statistic
+            <StatisticCard
               label={joinDetails([
                 t('library.review.favoriteDecade'),
                 t('library.viewingCount', {count: favoriteDecade.viewingCount}),
               ])}
-              value={t('library.review.decade', {decade: favoriteDecade.decade})}
+              value={t('common.decade', {decade: favoriteDecade.decade})}
               color="pink"
             />
           )}
@@ -120,5 +109,5 @@ export function YearReviewScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: {gap: spacing.lg},
   statistics: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  statistic: {flexGrow: 1, flexBasis: '40%', gap: spacing.xxs},
+  card: {flexGrow: 1, flexBasis: '40%'},
 });

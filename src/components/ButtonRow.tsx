@@ -1,0 +1,19 @@
+import {Children, type ReactElement} from 'react';
+import {StyleSheet, View, type ViewProps} from 'react-native';
+import {spacing} from '../styles/theme';
+
+/** Buttons that share one line, and wrap when their labels do not fit. */
+export function ButtonRow({style, children}: ViewProps): ReactElement {
+  return (
+    <View style={[styles.row, style]}>
+      {Children.map(children, button => (
+        <View style={styles.cell}>{button}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  cell: {flexGrow: 1, maxWidth: '100%'},
+});
