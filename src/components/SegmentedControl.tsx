@@ -1,13 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, glassSurface, radii, spacing} from '../styles/theme';
+import type {Option} from './forms/options';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-}
 
 interface SegmentedControlProps<Value> {
   options: Option<Value>[];

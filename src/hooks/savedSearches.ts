@@ -12,19 +12,19 @@ import {
 } from '@tanstack/react-query';
 import {api, fetchJson} from '../services/api';
 import {persistQuery, queryClient} from '../services/queryClient';
-import {useSession} from '../store/session';
+import {useIsSignedIn} from './session';
 
-const LIST_KEY = ['savedSearches'];
+const SAVED_SEARCHES_QUERY_KEY = ['savedSearches'];
 
 function refetchSavedSearches(): Promise<void> {
-  return queryClient.invalidateQueries({queryKey: LIST_KEY});
+  return queryClient.invalidateQueries({queryKey: SAVED_SEARCHES_QUERY_KEY});
 }
 
 export function useSavedSearchesQuery(): UseQueryResult<SavedSearch[]> {
   return useQuery({
-    queryKey: LIST_KEY,
+    queryKey: SAVED_SEARCHES_QUERY_KEY,
     queryFn: async () => (await fetchJson<SavedSearchList>('/saved-searches')).savedSearches,
-    enabled: useSession(state => state.token !== null),
+    enabled: useIsSignedIn(),
     persister: persistQuery,
   });
 }
@@ -39,26 +39,27 @@ export function useSavedSearchQuery(id: string): UseQueryResult<SavedSearchPage>
   return useQuery({
     queryKey: ['savedSearch', id],
     queryFn: () => fetchJson<SavedSearchPage>(`/saved-searches/${encodeURIComponent(id)}`),
+    enabled: useIsSignedIn(),
     staleTime: Infinity,
     gcTime: 0,
   });
 }
 
-export function useSaveSearch(): UseMutationResult<unknown, Error, NewSavedSearch> {
+export function useSaveSearchMutation(): UseMutationResult<unknown, Error, NewSavedSearch> {
   return useMutation({
     mutationFn: (search: NewSavedSearch) => api.post('/saved-searches', search),
     onSuccess: refetchSavedSearches,
   });
 }
 
-export function useClearNewMatches(): UseMutationResult<unknown, Error, string> {
+export function useClearNewMatchesMutation(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: (id: string) => api.delete(`/saved-searches/${id}/new-matches`),
     onSuccess: refetchSavedSearches,
   });
 }
 
-export function useDeleteSavedSearch(): UseMutationResult<unknown, Error, string> {
+export function useDeleteSavedSearchMutation(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: (id: string) => api.delete(`/saved-searches/${id}`),
     onSuccess: refetchSavedSearches,

@@ -18,12 +18,12 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import {millisecondsInMinute} from 'date-fns/constants';
 import {useDebounce} from 'use-debounce';
 import {fetchJson} from '../services/api';
 import {usePreferences} from './preferences';
 
 const TYPING_DEBOUNCE_MS = 120;
-const MINUTE_MS = 60_000;
 
 /** A search as the user has set it up. */
 export interface SearchValues {
@@ -40,12 +40,12 @@ export function useDebouncedText(text: string): string {
   return useDebounce(text.trim(), TYPING_DEBOUNCE_MS)[0];
 }
 
-function useFamilyFilter(): Pick<TitleFilters, 'family'> {
+function useFamilyParams(): Pick<TitleFilters, 'family'> {
   return usePreferences().familyMode ? {family: true} : {};
 }
 
 export function useSearchQuery({mode, query, filters}: SearchValues, enabled = true): SearchQuery {
-  const allFilters = {...filters, ...useFamilyFilter()};
+  const allFilters = {...filters, ...useFamilyParams()};
   const optionsKey = hashKey([mode, allFilters]);
   return useInfiniteQuery({
     queryKey: ['search', optionsKey, query],
@@ -54,7 +54,7 @@ export function useSearchQuery({mode, query, filters}: SearchValues, enabled = t
       return fetchJson<SearchResults>('/search', params, signal);
     },
     // Fewer titles end in time with every minute.
-    ...(filters.endsBy && {staleTime: MINUTE_MS, refetchInterval: MINUTE_MS}),
+    ...(filters.endsBy && {staleTime: millisecondsInMinute, refetchInterval: millisecondsInMinute}),
     initialPageParam: 1,
     getNextPageParam: (lastPage, pages) => (lastPage.hasMore ? pages.length + 1 : undefined),
     // Results stay up while the user types, but never under filters that they may not pass.
@@ -65,8 +65,8 @@ export function useSearchQuery({mode, query, filters}: SearchValues, enabled = t
 }
 
 /** The first page of titles named like `text`; the best known titles while `text` is empty. */
-export function useTitleSearch(text: string): UseQueryResult<TitleCard[]> {
-  const params = {q: useDebouncedText(text), ...useFamilyFilter()};
+export function useTitleSearchQuery(text: string): UseQueryResult<TitleCard[]> {
+  const params = {q: useDebouncedText(text), ...useFamilyParams()};
   return useQuery({
     queryKey: ['titleSearch', params],
     queryFn: async ({signal}) => (await fetchJson<SearchResults>('/search', params, signal)).titles,

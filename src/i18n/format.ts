@@ -20,6 +20,10 @@ export function formatRelativeDay(day: Day, today: Day): string | null {
   return day === shiftDay(today, 1) ? t('common.tomorrow') : null;
 }
 
+export function formatDecade(decade: number): string {
+  return t('common.decade', {decade});
+}
+
 export function formatTime(instant: Date): string {
   return format(instant, uses24HourClock() ? 'HH:mm' : 'h:mm a');
 }

@@ -1,23 +1,49 @@
+import type {Fact} from '@foyer/core/search/search';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {AccountRoutes} from './screens/account';
-import type {CatalogueRoutes} from './screens/catalogue';
-import type {DiscoveryRoutes} from './screens/discovery';
-import type {ImportRoutes} from './screens/import';
-import type {LibraryRoutes} from './screens/library';
-import type {SearchRoutes} from './screens/search';
-import type {SharingRoutes} from './screens/sharing';
 
 export const LINK_PREFIX = 'foyer://';
 
 /** The screens that every tab's stack can show, with their parameters. */
-export type StackRoutes = AccountRoutes &
-  CatalogueRoutes &
-  DiscoveryRoutes &
-  ImportRoutes &
-  LibraryRoutes &
-  SearchRoutes &
-  SharingRoutes;
+export type StackRoutes = {
+  Home: undefined;
+  ComingSoon: undefined;
+  Browse: undefined;
+  Spin: undefined;
+  DoubleBill: {id: string};
+  Compare: {id: string; otherId?: string};
+
+  Title: {id: string; section?: 'seasons'};
+  Credits: {id: string};
+  Episodes: {id: string; season: string};
+  Person: {id: string};
+  Studio: {id: string};
+  SharedTitles: {kind: 'person' | 'studio'; id: string; personId: string};
+  WatchSettings: undefined;
+  NotFound: undefined;
+
+  Search: undefined;
+  FactPicker: {fact: Fact};
+  FactResults: {fact: Fact | 'novel' | 'genre'; value?: string; label?: string};
+  SavedSearches: undefined;
+  SavedSearch: {id: string};
+
+  Library: undefined;
+  Collection: {name: string};
+  Diary: undefined;
+  YearReview: undefined;
+
+  Lists: undefined;
+  List: {id: string};
+  ListSettings: {id: string};
+  ListInvite: {inviteCode: string};
+  GroupPick: undefined;
+  Round: {code: string};
+
+  Profile: undefined;
+
+  Import: undefined;
+};
 export type ScreenName = keyof StackRoutes;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackRoutes, Name>;
 

@@ -136,7 +136,7 @@ test.describe('where to watch', () => {
   test("follows a guest's country across a restart", async ({page}) => {
     await page.goto(FULL_FILM);
     await getButton(page, 'United States').click();
-    await page.getByLabel('Country').selectOption('Canada');
+    await page.getByLabel('Country', {exact: true}).selectOption('Canada');
     await auditScreen(page, 'title-watch-settings');
     await page.reload();
     await expect(getButton(page, 'Canada')).toBeVisible();

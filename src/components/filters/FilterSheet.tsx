@@ -1,10 +1,9 @@
 import {type FilterValues, omitInactiveFilters} from '@foyer/core/search/filterValues';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {usePreferences} from '../../hooks/preferences';
-import {spacing} from '../../styles/theme';
 import {Button} from '../Button';
+import {ButtonRow} from '../ButtonRow';
 import {SwitchRow} from '../forms/SwitchRow';
 import {Sheet, type SheetProps} from '../Sheet';
 import {ChoiceFields} from './ChoiceFields';
@@ -45,18 +44,17 @@ export function FilterSheet({
       isVisible={isVisible}
       onDismiss={dismissSheet}
       footer={
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button label={t('filters.reset')} onPress={() => applyValues({})} />
           <Button
             variant="primary"
             label={t('filters.apply')}
             onPress={() => applyValues(values)}
-            style={styles.apply}
           />
-        </View>
+        </ButtonRow>
       }>
       <SwitchRow
-        icon="account-child-outline"
+        icon="human-male-child"
         label={t('filters.family')}
         detail={t(familyMode ? 'filters.familyLocked' : 'filters.familyDetail')}
         value={familyMode || Boolean(values.family)}
@@ -70,8 +68,3 @@ export function FilterSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  apply: {flexGrow: 1},
-});

@@ -10,7 +10,7 @@ export function describeFilters(values: FilterValues): string {
     endsBy && t('filters.summary.endsBy', {time: formatTime(getEndsByInstant(endsBy, new Date()))}),
     kind && t(`common.kindPlural.${kind}`),
     values.genres?.join(', '),
-    decade && t('filters.decadeName', {decade}),
+    decade && t('common.decade', {decade}),
     yearFrom && t('filters.summary.yearFrom', {year: yearFrom}),
     yearTo && t('filters.summary.yearTo', {year: yearTo}),
     values.languages?.join(', '),

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Chip, ChipGroup} from '../Chip';
-import type {Option} from '../SegmentedControl';
+import type {Option} from './options';
 
 interface MultiSelectChipsProps<Value> {
   options: Option<Value>[];

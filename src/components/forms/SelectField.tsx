@@ -2,8 +2,8 @@ import {Picker} from '@react-native-picker/picker';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, fonts, inputSurface} from '../../styles/theme';
-import type {Option} from '../SegmentedControl';
 import {Field} from './Field';
+import type {Option} from './options';
 
 interface SelectFieldProps<Value> {
   label: string;

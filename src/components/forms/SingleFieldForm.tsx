@@ -31,7 +31,7 @@ export function SingleFieldForm({
   const submitForm = handleSubmit(async ({value}) => {
     try {
       await onSubmit(value);
-      reset();
+      reset({value: defaultValue ? value : ''});
     } catch (error) {
       setError('value', {message: getErrorMessage(error)});
     }

@@ -6,10 +6,10 @@ import {useIsSignedIn} from '../../hooks/session';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
 import {hasErrorCode} from '../../services/api';
 import {Screen} from '../Screen';
+import {GuestScreen} from '../states/GuestScreen';
 import {MessageState} from '../states/MessageState';
 import {QueryView} from '../states/QueryView';
 import {ListSkeleton} from '../states/Skeleton';
-import {GuestListsScreen} from './GuestListsScreen';
 
 interface SharedListScreenProps {
   query: UseQueryResult<SharedList>;
@@ -21,7 +21,7 @@ export function SharedListScreen({query, children}: SharedListScreenProps): Reac
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   if (!useIsSignedIn()) {
-    return <GuestListsScreen />;
+    return <GuestScreen feature="lists" />;
   }
   return (
     <Screen

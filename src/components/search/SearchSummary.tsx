@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePreferences} from '../../hooks/preferences';
-import {useSaveSearch} from '../../hooks/savedSearches';
+import {useSaveSearchMutation} from '../../hooks/savedSearches';
 import type {SearchValues} from '../../hooks/search';
 import {runAsMember} from '../../services/memberActions';
 import {showNotice} from '../../services/notices';
@@ -20,7 +20,7 @@ interface SearchSummaryProps {
 export function SearchSummary({search, isSaved}: SearchSummaryProps): ReactElement {
   const {t} = useTranslation();
   const {familyMode} = usePreferences();
-  const {mutate, isPending} = useSaveSearch();
+  const {mutate, isPending} = useSaveSearchMutation();
   const {endsBy, ...filters} = search.filters;
   const savedMessage = t(endsBy ? 'savedSearches.savedWithoutEndsBy' : 'savedSearches.saved');
   const saveSearch = (): void =>

@@ -38,6 +38,7 @@ export function TitleResults({
       renderItem={({item, index}) => (
         <TitleRow
           title={item}
+          description={index < newTitles.length ? t('savedSearches.newMatch') : undefined}
           onPress={() => {
             onOpenTitle?.();
             openTitle(item);
@@ -56,7 +57,7 @@ export function TitleResults({
               icon="magnify-close"
               title={t('search.noMatches')}
               message={t('search.noMatchesHint')}
-              action={onClearFilters && {label: t('search.clearFilters'), onPress: onClearFilters}}
+              action={onClearFilters && {label: t('common.clearFilters'), onPress: onClearFilters}}
             />
           )}
         </QueryView>

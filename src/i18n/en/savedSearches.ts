@@ -11,7 +11,8 @@ export const savedSearches = {
   deleteTitle: 'Delete this search?',
   deleteMessage: 'Foyer will stop looking for new matches for “{{name}}”.',
   emptyTitle: 'No saved searches yet',
-  explanation: 'Save a search and Foyer checks it every day for new matches.',
+  emptyMessage: 'Save a search and Foyer checks it every day for new matches.',
   openSearch: 'Go to Search',
   signInTitle: 'Sign in to save searches',
+  signInMessage: 'Foyer checks each one every day for new matches.',
 } as const;

@@ -7,7 +7,6 @@ export const search = {
   noMatches: 'No matches – loosen filters',
   noMatchesHint: 'Check the spelling, or try fewer words.',
   noEntities: {people: 'No people with that name', studios: 'No studios with that name'},
-  clearFilters: 'Clear filters',
   offline: 'Offline – showing recent results',
   offlineFilters: 'Only Family mode applies until you’re back online.',
   recent: {
@@ -19,7 +18,6 @@ export const search = {
   },
   link: {
     failed: 'That link didn’t open',
-    outsideLibrary: 'Outside the library',
     searchInstead: 'Search for “{{text}}”',
   },
   facts: {
@@ -37,8 +35,6 @@ export const search = {
   },
   anyAward: 'Any award',
   noFactValues: 'Nothing with that name',
-  titleCount_one: '{{count, number}} title',
-  titleCount_other: '{{count, number}} titles',
   names: {
     name: '{{value}}',
     story: 'Story: {{value}}',

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {NoTitlesState} from '../../components/discovery/NoTitlesState';
 import {PreferencesNote} from '../../components/discovery/PreferencesNote';
+import {createOptions} from '../../components/forms/options';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {QueryView} from '../../components/states/QueryView';
@@ -29,10 +30,9 @@ export function BrowseScreen(): ReactElement {
         <YearStepper {...yearProps} />
         <View style={styles.kindToggle}>
           <SegmentedControl<TitleKind>
-            options={titleKindSchema.options.map(value => ({
-              value,
-              label: t(`common.kindPlural.${value}`),
-            }))}
+            options={createOptions(titleKindSchema.options, value =>
+              t(`common.kindPlural.${value}`),
+            )}
             value={kind}
             onChange={setKind}
           />

@@ -9,6 +9,7 @@ import {Sheet} from '../../components/Sheet';
 import {Stepper} from '../../components/Stepper';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {formatDecade} from '../../i18n/format';
 import {spacing} from '../../styles/theme';
 
 interface YearControlProps {
@@ -72,14 +73,13 @@ export function YearStepper({year, currentYear, onChange}: YearControlProps): Re
 
 /** Each chip jumps to the first year of its decade. */
 export function DecadeChips({year, currentYear, onChange}: YearControlProps): ReactElement {
-  const {t} = useTranslation();
   return (
     <ChipScroller>
       {listCatalogueDecades(currentYear).map(decade => (
         <Chip
           key={decade}
           role="radio"
-          label={t('common.decade', {decade})}
+          label={formatDecade(decade)}
           isSelected={year - (year % 10) === decade}
           onPress={() => onChange(decade)}
         />

@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {NoTitlesState} from '../../components/discovery/NoTitlesState';
 import {PreferencesNote} from '../../components/discovery/PreferencesNote';
+import {createOptions} from '../../components/forms/options';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {MessageState} from '../../components/states/MessageState';
@@ -60,7 +61,7 @@ export function ComingSoonScreen(): ReactElement {
       )}>
       <Toolbar>
         <SegmentedControl<Segment>
-          options={SEGMENTS.map(value => ({value, label: t(`discovery.comingSoon.${value}`)}))}
+          options={createOptions(SEGMENTS, value => t(`discovery.comingSoon.${value}`))}
           value={segment}
           onChange={setSegment}
         />

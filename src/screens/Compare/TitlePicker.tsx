@@ -8,7 +8,7 @@ import {QueryView} from '../../components/states/QueryView';
 import {ListSkeleton} from '../../components/states/Skeleton';
 import {TitleRow} from '../../components/titles/TitleRow';
 import {Toolbar} from '../../components/Toolbar';
-import {useTitleSearch} from '../../hooks/search';
+import {useTitleSearchQuery} from '../../hooks/search';
 
 interface TitlePickerProps {
   first: TitlePage;
@@ -28,7 +28,7 @@ export function TitlePicker({first, onPick}: TitlePickerProps): ReactElement {
           onChangeText={setText}
         />
       </Toolbar>
-      <QueryView query={useTitleSearch(text)} skeleton={<ListSkeleton />}>
+      <QueryView query={useTitleSearchQuery(text)} skeleton={<ListSkeleton />}>
         {titles => (
           <ScreenList
             data={titles.filter(title => title.id !== first.id)}

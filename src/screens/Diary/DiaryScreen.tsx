@@ -1,6 +1,7 @@
 import {listDiary} from '@foyer/core/library/diary';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {createOptions} from '../../components/forms/options';
 import {Screen} from '../../components/Screen';
 import {ScreenScroll} from '../../components/ScreenScroll';
 import {SegmentedControl} from '../../components/SegmentedControl';
@@ -26,7 +27,7 @@ export function DiaryScreen(): ReactElement {
         <>
           <Toolbar>
             <SegmentedControl
-              options={MODES.map(value => ({value, label: t(`library.diary.${value}`)}))}
+              options={createOptions(MODES, value => t(`library.diary.${value}`))}
               value={mode}
               onChange={value => setMode(value)}
             />

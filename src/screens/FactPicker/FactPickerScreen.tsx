@@ -9,6 +9,7 @@ import {ScreenList} from '../../components/ScreenList';
 import {MessageState} from '../../components/states/MessageState';
 import {QueryView} from '../../components/states/QueryView';
 import {ListSkeleton} from '../../components/states/Skeleton';
+import {Toolbar} from '../../components/Toolbar';
 import {useFactValuesQuery} from '../../hooks/search';
 import type {ScreenProps} from '../../navigation/routes';
 import {sizes, spacing} from '../../styles/theme';
@@ -22,14 +23,14 @@ export function FactPickerScreen({route, navigation}: ScreenProps<'FactPicker'>)
 
   return (
     <Screen title={t(`search.facts.${fact}`)}>
-      <View style={styles.field}>
+      <Toolbar>
         <SearchField
           label={t(`search.factPlaceholders.${fact}`)}
           value={text}
           maxLength={MAX_QUERY_LENGTH}
           onChangeText={setText}
         />
-      </View>
+      </Toolbar>
       <ScreenList
         key={query.data?.[0]?.value}
         data={query.data ?? []}
@@ -39,7 +40,7 @@ export function FactPickerScreen({route, navigation}: ScreenProps<'FactPicker'>)
           <View style={styles.row}>
             <ListRow
               label={label}
-              detail={t('search.titleCount', {count: titleCount})}
+              detail={t('common.titleCount', {count: titleCount})}
               onPress={() => navigation.push('FactResults', {fact, value, label})}
             />
           </View>
@@ -72,5 +73,4 @@ export function FactPickerScreen({route, navigation}: ScreenProps<'FactPicker'>)
 
 const styles = StyleSheet.create({
   row: {paddingVertical: spacing.xs},
-  field: {paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm},
 });

@@ -3,11 +3,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chip, ChipScroller} from '../../components/Chip';
+import {createOptions} from '../../components/forms/options';
 import {Section} from '../../components/Section';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import type {EntityPage, FilmographyFilters} from '../../hooks/filmography';
 import {usePreferences} from '../../hooks/preferences';
-import {joinDetails} from '../../i18n/format';
+import {formatDecade, joinDetails} from '../../i18n/format';
 
 const SORT_ORDERS = ['date', 'score', 'fame'] as const;
 const TRACKING_FILTERS = ['watched', 'unwatched', 'watchlist'] as const;
@@ -56,9 +57,7 @@ export function FilmographyControls({
       ),
       ...renderChips('kind', summary.kinds, kind => t(`common.kindPlural.${kind}`)),
     ],
-    decades: renderChips('decade', page.kind === 'studio' ? summary.decades : [], decade =>
-      t('common.decade', {decade}),
-    ),
+    decades: renderChips('decade', page.kind === 'studio' ? summary.decades : [], formatDecade),
     tracking: renderChips(
       'tracking',
       summary.seenCount === null ? [] : TRACKING_FILTERS,
@@ -78,10 +77,7 @@ export function FilmographyControls({
         <>
           <Section>
             <SegmentedControl
-              options={SORT_ORDERS.map(sort => ({
-                value: sort,
-                label: t(`filmography.sort.${sort}`),
-              }))}
+              options={createOptions(SORT_ORDERS, sort => t(`filmography.sort.${sort}`))}
               value={filters.sort ?? 'date'}
               onChange={sort => onChange({...filters, sort: sort === 'date' ? undefined : sort})}
             />

@@ -64,7 +64,7 @@ export function FileImport({file, onClose}: {file: PickedFile; onClose(): void})
   const [options, setOptions] = useState<ImportOptions>({});
   const preview = useImportPreviewQuery(file, options);
   const importFile = useImportMutation(file);
-  const chooseOptions = (changes: ImportOptions): void => setOptions({...options, ...changes});
+  const selectOptions = (changes: ImportOptions): void => setOptions({...options, ...changes});
   const closeButton = (
     <Button
       variant="link"
@@ -89,7 +89,7 @@ export function FileImport({file, onClose}: {file: PickedFile; onClose(): void})
   if (hasErrorCode(preview.error, 'ambiguous_file')) {
     return (
       <Section>
-        <Question error={preview.error} onAnswer={chooseOptions} />
+        <Question error={preview.error} onAnswer={selectOptions} />
         {closeButton}
       </Section>
     );
@@ -114,8 +114,8 @@ export function FileImport({file, onClose}: {file: PickedFile; onClose(): void})
             <ReadingSection
               fileName={file.name}
               report={report}
-              chosenOptions={options}
-              onChoose={chooseOptions}
+              selectedOptions={options}
+              onSelect={selectOptions}
             />
             <Section title={t('imports.previewTitle')}>
               <AddedCounts report={report} />

@@ -7,7 +7,7 @@ import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {ScreenScroll} from '../../components/ScreenScroll';
 import {Section} from '../../components/Section';
-import {SignInPrompt} from '../../components/states/SignInPrompt';
+import {GuestScreen} from '../../components/states/GuestScreen';
 import {Text} from '../../components/Text';
 import {useIsOnline} from '../../hooks/connection';
 import {usePendingImportQuery} from '../../hooks/imports';
@@ -68,15 +68,13 @@ function MemberImport(): ReactElement {
 
 export function ImportScreen(): ReactElement {
   const {t} = useTranslation();
-  const isSignedIn = useIsSignedIn();
+  if (!useIsSignedIn()) {
+    return <GuestScreen feature="imports" />;
+  }
   return (
     <Screen isNarrow title={t('imports.title')} offlineMessage={t('imports.offline')}>
       <ScreenScroll>
-        {isSignedIn ? (
-          <MemberImport />
-        ) : (
-          <SignInPrompt title={t('imports.signInTitle')} message={t('imports.signInMessage')} />
-        )}
+        <MemberImport />
       </ScreenScroll>
     </Screen>
   );

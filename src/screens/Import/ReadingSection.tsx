@@ -7,6 +7,7 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Field} from '../../components/forms/Field';
+import {createOptions} from '../../components/forms/options';
 import {Section} from '../../components/Section';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Text} from '../../components/Text';
@@ -16,16 +17,16 @@ import {formatRowName} from './formatRowName';
 interface ReadingSectionProps {
   fileName: string;
   report: ImportReport;
-  chosenOptions: ImportOptions;
-  onChoose(options: ImportOptions): void;
+  selectedOptions: ImportOptions;
+  onSelect(options: ImportOptions): void;
 }
 
 /** Shows how the file was read, and lets the user change each option that applies to it. */
 export function ReadingSection({
   fileName,
   report,
-  chosenOptions,
-  onChoose,
+  selectedOptions,
+  onSelect,
 }: ReadingSectionProps): ReactElement {
   const {t} = useTranslation();
   const {format, rowCount, example} = report;
@@ -38,17 +39,16 @@ export function ReadingSection({
         t('imports.rowCount', {count: rowCount}),
       ])}>
       {IMPORT_OPTION_NAMES.map(name => {
-        const value = chosenOptions[name] ?? report.options[name];
+        const value = selectedOptions[name] ?? report.options[name];
         return (
           value && (
             <Field key={name} label={t(`imports.options.${name}`)}>
               <SegmentedControl
-                options={listOptionValues(name).map(answer => ({
-                  value: answer,
-                  label: t(`imports.answers.${answer}`),
-                }))}
+                options={createOptions(listOptionValues(name), answer =>
+                  t(`imports.answers.${answer}`),
+                )}
                 value={value}
-                onChange={answer => onChoose({[name]: answer})}
+                onChange={answer => onSelect({[name]: answer})}
               />
             </Field>
           )

@@ -5,9 +5,9 @@ import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {SingleFieldSheet} from '../../components/forms/SingleFieldSheet';
 import {ListRow} from '../../components/ListRow';
-import {GuestListsScreen} from '../../components/lists/GuestListsScreen';
 import {Screen} from '../../components/Screen';
 import {ScreenList} from '../../components/ScreenList';
+import {GuestScreen} from '../../components/states/GuestScreen';
 import {MessageState} from '../../components/states/MessageState';
 import {QueryView} from '../../components/states/QueryView';
 import {ListSkeleton} from '../../components/states/Skeleton';
@@ -82,7 +82,7 @@ export function ListsScreen(): ReactElement {
   };
 
   if (!isSignedIn) {
-    return <GuestListsScreen />;
+    return <GuestScreen feature="lists" />;
   }
   return (
     <Screen isNarrow title={t('lists.title')} offlineMessage={t('lists.offline')}>

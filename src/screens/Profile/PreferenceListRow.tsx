@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ErrorText} from '../../components/forms/ErrorText';
 import {MultiSelectChips} from '../../components/forms/MultiSelectChips';
+import {createOptions} from '../../components/forms/options';
 import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
@@ -63,7 +64,7 @@ export function PreferenceListRow({name, icon, options}: PreferenceListRowProps)
           {t('account.preferences.scope')}
         </Text>
         <MultiSelectChips
-          options={options.map(value => ({value, label: value}))}
+          options={createOptions(options)}
           values={draftValues}
           emptyLabel={t(`account.preferences.${name}.all`)}
           onChange={setDraftValues}

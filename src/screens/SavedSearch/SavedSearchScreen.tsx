@@ -5,15 +5,17 @@ import {Screen} from '../../components/Screen';
 import {describeSearch} from '../../components/search/describeSearch';
 import {SearchSummary} from '../../components/search/SearchSummary';
 import {TitleResults} from '../../components/search/TitleResults';
+import {GuestScreen} from '../../components/states/GuestScreen';
 import {QueryView} from '../../components/states/QueryView';
 import {ListSkeleton} from '../../components/states/Skeleton';
-import {useClearNewMatches, useSavedSearchQuery} from '../../hooks/savedSearches';
+import {useClearNewMatchesMutation, useSavedSearchQuery} from '../../hooks/savedSearches';
 import {useSearchQuery} from '../../hooks/search';
+import {useIsSignedIn} from '../../hooks/session';
 import type {ScreenProps} from '../../navigation/routes';
 
 function SavedSearchResults({search}: {search: SavedSearchPage}): ReactElement {
   const query = useSearchQuery(search);
-  const {mutate: clearNewMatches} = useClearNewMatches();
+  const {mutate: clearNewMatches} = useClearNewMatchesMutation();
   useEffect(() => {
     if (search.newMatchIds.length > 0) {
       clearNewMatches(search.id);
@@ -32,6 +34,9 @@ function SavedSearchResults({search}: {search: SavedSearchPage}): ReactElement {
 export function SavedSearchScreen({route}: ScreenProps<'SavedSearch'>): ReactElement {
   const {t} = useTranslation();
   const query = useSavedSearchQuery(route.params.id);
+  if (!useIsSignedIn()) {
+    return <GuestScreen feature="savedSearches" />;
+  }
   return (
     <Screen title={query.data ? describeSearch(query.data) : t('savedSearches.singularTitle')}>
       <QueryView query={query} skeleton={<ListSkeleton />}>

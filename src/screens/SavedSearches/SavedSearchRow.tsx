@@ -9,7 +9,7 @@ import {describeFilters} from '../../components/filters/describeFilters';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {describeSearch} from '../../components/search/describeSearch';
-import {useDeleteSavedSearch} from '../../hooks/savedSearches';
+import {useDeleteSavedSearchMutation} from '../../hooks/savedSearches';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
 import {getErrorMessage} from '../../services/api';
 import {runAsMember} from '../../services/memberActions';
@@ -19,7 +19,7 @@ export function SavedSearchRow({search}: {search: SavedSearch}): ReactElement {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useDeleteSavedSearch();
+  const deletion = useDeleteSavedSearchMutation();
   const name = describeSearch(search);
   const count = search.newMatchIds.length;
 

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
 import {ScreenScroll} from '../../components/ScreenScroll';
 import {Section} from '../../components/Section';
+import {GuestScreen} from '../../components/states/GuestScreen';
 import {MessageState} from '../../components/states/MessageState';
 import {QueryView} from '../../components/states/QueryView';
-import {SignInPrompt} from '../../components/states/SignInPrompt';
 import {ListSkeleton} from '../../components/states/Skeleton';
 import {useSavedSearchesQuery} from '../../hooks/savedSearches';
+import {useIsSignedIn} from '../../hooks/session';
 import {openSearch} from '../../navigation/rootNavigation';
-import {useSession} from '../../store/session';
 import {SavedSearchRow} from './SavedSearchRow';
 
 function SavedSearchList(): ReactElement {
@@ -23,7 +23,7 @@ function SavedSearchList(): ReactElement {
             <MessageState
               icon="bell-plus-outline"
               title={t('savedSearches.emptyTitle')}
-              message={t('savedSearches.explanation')}
+              message={t('savedSearches.emptyMessage')}
               action={{label: t('savedSearches.openSearch'), onPress: openSearch}}
             />
           ) : (
@@ -41,17 +41,12 @@ function SavedSearchList(): ReactElement {
 
 export function SavedSearchesScreen(): ReactElement {
   const {t} = useTranslation();
-  const isSignedIn = useSession(state => state.token !== null);
+  if (!useIsSignedIn()) {
+    return <GuestScreen feature="savedSearches" />;
+  }
   return (
-    <Screen title={t('savedSearches.title')}>
-      {isSignedIn ? (
-        <SavedSearchList />
-      ) : (
-        <SignInPrompt
-          title={t('savedSearches.signInTitle')}
-          message={t('savedSearches.explanation')}
-        />
-      )}
+    <Screen isNarrow title={t('savedSearches.title')}>
+      <SavedSearchList />
     </Screen>
   );
 }

@@ -58,9 +58,7 @@ export function PastedLink({text, onReplaceText}: PastedLinkProps): ReactElement
     <ScreenScroll>
       <MessageState
         icon="link-variant-off"
-        title={t(
-          error.code === 'outside_library' ? 'search.link.outsideLibrary' : 'search.link.failed',
-        )}
+        title={t(error.code === 'outside_library' ? 'title.outsideLibrary' : 'search.link.failed')}
         message={error.message}
         action={searchAction}
       />

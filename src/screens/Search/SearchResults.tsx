@@ -2,13 +2,15 @@ import type {SearchResults as ResultPage} from '@foyer/core/search/search';
 import {foldText} from '@foyer/core/text';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
+import {createOptions} from '../../components/forms/options';
 import {SearchSummary} from '../../components/search/SearchSummary';
 import {TitleResults} from '../../components/search/TitleResults';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {Toolbar} from '../../components/Toolbar';
 import {useIsOnline} from '../../hooks/connection';
 import type {SearchQuery, SearchValues} from '../../hooks/search';
-import {sizes, spacing} from '../../styles/theme';
+import {spacing} from '../../styles/theme';
 import {EntityResults} from './EntityResults';
 import {OfflineResults} from './OfflineResults';
 
@@ -61,13 +63,13 @@ export function SearchResults({
   return (
     <>
       {hasGroups && (
-        <View style={styles.tabs}>
+        <Toolbar style={styles.tabs}>
           <SegmentedControl<Group>
-            options={GROUPS.map(value => ({value, label: t(`search.groups.${value}`)}))}
+            options={createOptions(GROUPS, value => t(`search.groups.${value}`))}
             value={group}
             onChange={setSelectedGroup}
           />
-        </View>
+        </Toolbar>
       )}
       {group === 'titles' ? (
         <TitleResults
@@ -84,6 +86,4 @@ export function SearchResults({
   );
 }
 
-const styles = StyleSheet.create({
-  tabs: {paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm},
-});
+const styles = StyleSheet.create({tabs: {paddingTop: spacing.sm}});

@@ -3,14 +3,14 @@ import {parseLink} from '@foyer/core/search/links';
 import {MAX_QUERY_LENGTH} from '@foyer/core/search/search';
 import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, type TextInput, View} from 'react-native';
+import type {TextInput} from 'react-native';
 import {FilterButton} from '../../components/filters/FilterButton';
 import {SearchField} from '../../components/forms/SearchField';
 import {Screen} from '../../components/Screen';
+import {Toolbar} from '../../components/Toolbar';
 import {useKeyCommand} from '../../hooks/keyCommands';
 import {useDebouncedText, useSearchQuery} from '../../hooks/search';
 import {type RecentSearch, recordSearch} from '../../store/recentSearches';
-import {sizes, spacing} from '../../styles/theme';
 import {ModeChips} from './ModeChips';
 import {PastedLink} from './PastedLink';
 import {RecentSearches} from './RecentSearches';
@@ -45,7 +45,7 @@ export function SearchScreen(): ReactElement {
       title={t('search.title')}
       offlineMessage={t('search.offline')}
       actions={<FilterButton value={filters} onApply={setFilters} />}>
-      <View style={styles.field}>
+      <Toolbar>
         <SearchField
           ref={inputRef}
           label={t('search.fieldLabel')}
@@ -55,7 +55,7 @@ export function SearchScreen(): ReactElement {
           onChangeText={setText}
           onSubmitEditing={recordCurrentSearch}
         />
-      </View>
+      </Toolbar>
       <ModeChips mode={mode} onChangeMode={setMode} />
       {isLink && <PastedLink text={search.query} onReplaceText={startSearch} />}
       {hasResults && (
@@ -70,7 +70,3 @@ export function SearchScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  field: {paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm},
-});

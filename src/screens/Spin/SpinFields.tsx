@@ -4,11 +4,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MinScoreField} from '../../components/filters/RangeFields';
+import {createFilterOptions, createOptions} from '../../components/forms/options';
 import {SelectField} from '../../components/forms/SelectField';
 import {Section} from '../../components/Section';
 import {useToday} from '../../hooks/clock';
 import {usePreferences} from '../../hooks/preferences';
 import type {SpinFilters} from '../../hooks/spin';
+import {formatDecade} from '../../i18n/format';
 import {spacing} from '../../styles/theme';
 
 interface SpinFieldsProps {
@@ -32,7 +34,7 @@ export function SpinFields({filters, onChange}: SpinFieldsProps): ReactElement {
                 value: undefined,
                 label: t(hasPreferredGenres ? 'discovery.spin.preferredGenres' : 'common.any'),
               },
-              ...GENRES.map(genre => ({value: genre, label: genre})),
+              ...createOptions(GENRES),
             ]}
             value={filters.genres?.[0]}
             onChange={genre => onChange({genres: genre && [genre]})}
@@ -41,10 +43,7 @@ export function SpinFields({filters, onChange}: SpinFieldsProps): ReactElement {
         <View style={styles.field}>
           <SelectField
             label={t('filters.decade')}
-            options={[
-              {value: undefined, label: t('common.any')},
-              ...decades.map(decade => ({value: decade, label: t('common.decade', {decade})})),
-            ]}
+            options={createFilterOptions(decades, formatDecade)}
             value={filters.decade}
             onChange={decade => onChange({decade})}
           />

@@ -1,7 +1,7 @@
 import type {Score, ScoreSource, TitlePage} from '@foyer/core/catalogue/titlePage';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {type DimensionValue, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {FactLine} from '../../components/detail/FactLine';
 import {ProgressBar} from '../../components/ProgressBar';
@@ -9,10 +9,13 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatCompactCount, joinDetails} from '../../i18n/format';
 import {formatScore, getScoreSourceName} from '../../i18n/scores';
+import {usePaneWidth} from '../../navigation/layout';
 import {openExternalUrl} from '../../services/externalLinks';
 import {type ColorName, colors, spacing} from '../../styles/theme';
 
-const MIN_SCORE_WIDTH = 56;
+const MIN_SCORE_WIDTH = 62;
+/** A narrower pane cannot hold four scores in one row, so it shows two rows of two. */
+const FOUR_SCORE_MIN_PANE_WIDTH = 340;
 
 const SCALES: Record<ScoreSource, {maximum: number; color: ColorName}> = {
   'Internet Movie Database': {maximum: 10, color: 'warning'},
@@ -21,9 +24,9 @@ const SCALES: Record<ScoreSource, {maximum: number; color: ColorName}> = {
   Simkl: {maximum: 10, color: 'cyan'},
 };
 
-function ScoreLink({score}: {score: Score}): ReactElement {
+function ScoreLink({score, flexBasis}: {score: Score; flexBasis: DimensionValue}): ReactElement {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
+
   const {maximum, color} = SCALES[score.source];
   const source = getScoreSourceName(score.source);
   const figure = formatScore(score);
@@ -35,7 +38,7 @@ function ScoreLink({score}: {score: Score}): ReactElement {
       role="link"
       label={t('title.scores.open', {source, value: joinDetails([score.value, votes])})}
       onPress={() => openExternalUrl(score.url)}
-      style={[styles.score, {flexBasis: MIN_SCORE_WIDTH * fontScale}]}>
+      style={[styles.score, {flexBasis}]}>
       <Text variant="title">
         {figure}
         <Text variant="caption" color="textMuted" style={styles.denominator}>
@@ -60,6 +63,8 @@ function ScoreLink({score}: {score: Score}): ReactElement {
 export function ScoreCard({title}: {title: TitlePage}): ReactElement | null {
   const {t} = useTranslation();
   const {scores, standing, kind, year} = title;
+  const {fontScale} = useWindowDimensions();
+  const hasTwoRows = usePaneWidth() < FOUR_SCORE_MIN_PANE_WIDTH && scores.length === 4;
   if (scores.length === 0) {
     return null;
   }
@@ -67,7 +72,11 @@ export function ScoreCard({title}: {title: TitlePage}): ReactElement | null {
     <Card style={styles.card}>
       <View style={styles.scores}>
         {scores.map(score => (
-          <ScoreLink key={score.source} score={score} />
+          <ScoreLink
+            key={score.source}
+            score={score}
+            flexBasis={hasTwoRows ? '40%' : MIN_SCORE_WIDTH * fontScale}
+          />
         ))}
       </View>
       {standing && year !== null && (

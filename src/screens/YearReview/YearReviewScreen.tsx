@@ -13,7 +13,7 @@ import {EmptyLibraryState} from '../../components/tracking/EmptyLibraryState';
 import {useToday} from '../../hooks/clock';
 import {useLibraryTitles} from '../../hooks/library';
 import {syncLibrary} from '../../hooks/librarySync';
-import {formatNumber, joinDetails} from '../../i18n/format';
+import {formatDecade, formatNumber, joinDetails} from '../../i18n/format';
 import {spacing} from '../../styles/theme';
 import {RatingHistogram} from './RatingHistogram';
 
@@ -48,7 +48,7 @@ function ReviewSections({review}: {review: YearReview}): ReactElement {
                 t('library.review.favoriteDecade'),
                 t('library.viewingCount', {count: favoriteDecade.viewingCount}),
               ])}
-              value={t('common.decade', {decade: favoriteDecade.decade})}
+              value={formatDecade(favoriteDecade.decade)}
               color="pink"
             />
           )}
