@@ -57,14 +57,14 @@ async function matchIds(db: Database, imdbIds: string[]): Promise<Map<string, Ma
 async function findCandidates(db: Database, names: string[]): Promise<Map<string, Candidate[]>> {
   const {rows} = await sql<Candidate & {rowName: string}>`
     with row_names as materialized (
-      select row_name, to_name_key(row_name) as name_key from unnest(${names}::text[]) as row_name
+      select row_name, fold_name(row_name) as name_key from unnest(${names}::text[]) as row_name
     )
     select row_name, title_id, kind, year,
       left(release_date, 4)::integer as release_year, null as exclusion_reason
     from row_names join title_name_keys using (name_key) join titles on id = title_id and is_listed
     union all
     select row_name, id, case when reason = 'episode' then reason else kind end, year, null, reason
-    from row_names join excluded_titles on to_name_key(name) = name_key
+    from row_names join excluded_titles on fold_name(name) = name_key
   `.execute(db);
   const candidatesByName = new Map(names.map(name => [name, [] as Candidate[]]));
   for (const candidate of rows) {

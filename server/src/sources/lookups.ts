@@ -2,7 +2,7 @@ import type {Provider} from '@foyer/core/catalogue/titlePage';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {subHours} from 'date-fns/subHours';
 import {difference, Semaphore} from 'es-toolkit';
-import {isAnyOf, resolveTitleIds} from '../catalogue/titleQueries';
+import {isAnyOf, resolveTitleId, resolveTitleIds} from '../catalogue/titleQueries';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/errors';
 import {assertWithinRateLimit, consumeRateLimit, type RateLimit} from '../http/rateLimit';
@@ -74,7 +74,7 @@ export async function lookUpTitle(client: ProviderClient, titleId: string): Prom
   const failures = outcomes.flat().filter(outcome => outcome.error);
 
   // A job completes a stored title. An unconfirmed id is retried only where that costs no quota.
-  const storedId = (await resolveTitleIds(context.db, [titleId])).get(titleId);
+  const storedId = await resolveTitleId(context.db, titleId);
   if (storedId) {
     await scheduleUrgentTasks(context, expandToProviders({key: storedId}));
   } else if (failures.some(({task}) => task.queue === 'wikidata')) {

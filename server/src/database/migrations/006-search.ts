@@ -4,9 +4,18 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     create index titles_popularity on titles (popularity desc, id);
 
-    -- Lowercases a name and removes its accents, spaces and punctuation.
-    create function fold_name(name text) returns text language sql immutable parallel safe
-    return regexp_replace(lower(normalize(name, NFKD)), '[ -/:-@’\\u0300-\\u036f]+', '', 'g');
+    -- Drops case, diacritics, spaces and punctuation. Explicit ranges work in every locale.
+    create function fold_name(name text) returns text immutable parallel safe
+    return coalesce(
+      nullif(
+        regexp_replace(
+          lower(normalize(replace(name, '&', 'and'), nfkd)),
+          '[\\x01-\\x2f\\x3a-\\x60\\x7b-\\xbf\\u0300-\\u036f\\u2000-\\u206f]', '', 'g'
+        ),
+        ''
+      ),
+      name
+    );
 
     create index entities_name on entities (kind, fold_name(name) collate "C");
     create index entities_last_word on entities

@@ -2,19 +2,7 @@ import {type Kysely, sql} from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
-    -- Drops case, diacritics, spaces and punctuation. Explicit ranges work in every locale.
-    create function to_name_key(name text) returns text immutable strict
-    return coalesce(
-      nullif(
-        regexp_replace(
-          lower(normalize(replace(name, '&', 'and'), nfkd)),
-          '[\\x01-\\x2f\\x3a-\\x60\\x7b-\\xbf\\u0300-\\u036f\\u2000-\\u206f]', '', 'g'
-        ),
-        ''
-      ),
-      name
-    );
-    create index on excluded_titles using hash (to_name_key(name));
+    create index on excluded_titles using hash (fold_name(name));
 
     create table title_name_keys (
       name_key text not null,
@@ -28,7 +16,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       if (new.name, new.other_names) is distinct from (old.name, old.other_names) then
         delete from title_name_keys where title_id = old.id;
         insert into title_name_keys
-        select distinct to_name_key(name), new.id from unnest(new.name || new.other_names) as name;
+        select distinct fold_name(name), new.id from unnest(new.name || new.other_names) as name;
       end if;
       return null;
     end $$;
