@@ -59,3 +59,8 @@ test('an unsupported file is named, and another can be chosen', async ({page}) =
   await chooseFile(page, [PLAIN_HEADER, 'tt0133093,The Matrix,1999,4,,']);
   await expect(getButton(page, 'Import now')).toBeEnabled();
 });
+
+test('the preview counts the notes that no viewing can hold', async ({page}) => {
+  await chooseFile(page, ['imdbID,Rating,Note', 'tt0083866,4,Loved it']);
+  await expect(getVisibleText(page, 'Not imported: 1 note without its own viewing')).toBeVisible();
+});

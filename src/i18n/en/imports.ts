@@ -39,6 +39,8 @@ export const imports = {
   },
   example: 'For example: {{reading}}',
   ignored: 'Not imported: {{names}}',
+  ignoredNotes_one: '{{count}} note without its own viewing',
+  ignoredNotes_other: '{{count, number}} notes without their own viewing',
   previewTitle: 'Will be added',
   doneTitle: 'Added to your library',
   nothingNew: 'Nothing new',

@@ -31,6 +31,9 @@ export function ReadingSection({
   const {t} = useTranslation();
   const {format, rowCount, example} = report;
   const ignoredNames = [...report.ignoredColumns, ...report.ignoredFiles];
+  if (report.ignoredNoteCount > 0) {
+    ignoredNames.unshift(t('imports.ignoredNotes', {count: report.ignoredNoteCount}));
+  }
   return (
     <Section
       title={fileName}
