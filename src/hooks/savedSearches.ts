@@ -12,17 +12,20 @@ import {
 } from '@tanstack/react-query';
 import {api, fetchJson} from '../services/api';
 import {persistQuery, queryClient} from '../services/queryClient';
+import {usePreferences} from './preferences';
 import {useIsSignedIn} from './session';
 
 const SAVED_SEARCHES_QUERY_KEY = ['savedSearches'];
 
-function refetchSavedSearches(): Promise<void> {
+export function refetchSavedSearches(): Promise<void> {
   return queryClient.invalidateQueries({queryKey: SAVED_SEARCHES_QUERY_KEY});
 }
 
 export function useSavedSearchesQuery(): UseQueryResult<SavedSearch[]> {
+  // The server filters new matches by the account's Family mode.
+  const {familyMode} = usePreferences();
   return useQuery({
-    queryKey: SAVED_SEARCHES_QUERY_KEY,
+    queryKey: [...SAVED_SEARCHES_QUERY_KEY, familyMode],
     queryFn: async () => (await fetchJson<SavedSearchList>('/saved-searches')).savedSearches,
     enabled: useIsSignedIn(),
     persister: persistQuery,
@@ -36,8 +39,9 @@ export function useNewMatchCount(): number {
 
 /** Fetched once per visit, so that new matches stay on screen after they are marked as seen. */
 export function useSavedSearchQuery(id: string): UseQueryResult<SavedSearchPage> {
+  const {familyMode} = usePreferences();
   return useQuery({
-    queryKey: ['savedSearch', id],
+    queryKey: ['savedSearch', id, familyMode],
     queryFn: () => fetchJson<SavedSearchPage>(`/saved-searches/${encodeURIComponent(id)}`),
     enabled: useIsSignedIn(),
     staleTime: Infinity,

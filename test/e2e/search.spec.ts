@@ -7,6 +7,7 @@ import {
   getButton,
   getVisibleText,
   openAsMember,
+  openTab,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
 
@@ -158,4 +159,20 @@ test('a saved search shows a badge for a new match until it is opened', async ({
   await auditScreen(page, 'saved-search');
   await getButton(page, 'Back').click();
   await expect(page.getByText('1 new')).toHaveCount(0);
+});
+
+test('Family mode hides the new matches of a saved search that is open', async ({page, server}) => {
+  const member = await server.createMember();
+  await member.api.post('/saved-searches', {mode: 'name', query: 'saltlight', filters: {}});
+  await addTitles(server, [{name: 'Saltlight: Low Tide', ageRating: 'R'}]);
+  await server.runJob('rerunSavedSearches');
+  await openAsMember(page, member, '/saved-searches');
+  await getButton(page, 'saltlight').click();
+  await expect(getButton(page, /Low Tide.*, New$/)).toBeVisible();
+
+  await openTab(page, 'Profile');
+  await page.getByRole('switch', {name: 'Family mode'}).click();
+  await openTab(page, 'Library');
+  await expect(getButton(page, 'Low Tide')).toBeHidden();
+  await expect(getButton(page, 'True North')).toBeVisible();
 });

@@ -11,7 +11,7 @@ import {Section} from '../../components/Section';
 import {PosterRow} from '../../components/titles/PosterRow';
 import {useLibraryTitles} from '../../hooks/library';
 import {syncLibrary} from '../../hooks/librarySync';
-import {useNewMatchCount} from '../../hooks/savedSearches';
+import {refetchSavedSearches, useNewMatchCount} from '../../hooks/savedSearches';
 import {useStackNavigation} from '../../navigation/useStackNavigation';
 import {spacing} from '../../styles/theme';
 import {CollectionTiles} from './CollectionTiles';
@@ -72,7 +72,7 @@ export function LibraryScreen(): ReactElement {
   );
   return (
     <Screen title={t('library.title')}>
-      <ScreenScroll onRefresh={syncLibrary}>
+      <ScreenScroll onRefresh={() => Promise.all([syncLibrary(), refetchSavedSearches()])}>
         <Section>
           <SyncStatus />
           <CollectionTiles titles={titles} />
