@@ -10,16 +10,11 @@ import {
   reconnectServer,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
-import {completeSignIn} from './support/signIn';
+import {completeSignIn, signOut} from './support/signIn';
 
 const TITLE_ID = 'tt9900000001';
 
 const getFamilyModeSwitch = page => page.getByRole('switch', {name: 'Family mode'});
-
-async function signOut(page) {
-  await getButton(page, 'Sign out').click();
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
-}
 
 test("a guest's preferences survive a restart and carry to a new account", async ({
   page,

@@ -5,6 +5,7 @@ import {
   auditScreen,
   disconnectServer,
   getButton,
+  getCheckbox,
   getVisibleText,
   longPress,
   openAsMember,
@@ -18,7 +19,6 @@ const ET_ID = 'tt0083866';
 const MATRIX_ID = 'tt0133093';
 const SERIES_ID = 'tt9900000004';
 
-const getCheckbox = (page: Page, name: string) => page.getByRole('checkbox', {name, exact: true});
 const getRatingInput = (scope: Page | Locator) => scope.getByRole('slider', {name: 'Your rating'});
 const exportData = async member => (await member.api.get('/export')).data;
 
@@ -144,15 +144,13 @@ test('an Up next card opens the title at its episode, also late in a long season
   await followSeries(member, titleId);
   await editLibrary(
     member,
-    episodes
-      .slice(0, 14)
-      .map(({season, number}) => ({
-        type: 'episode',
-        titleId,
-        season,
-        number,
-        fields: {watched: true},
-      })),
+    episodes.slice(0, 14).map(({season, number}) => ({
+      type: 'episode',
+      titleId,
+      season,
+      number,
+      fields: {watched: true},
+    })),
   );
   await openAsMember(page, member, '/');
   await getButton(page, /^Long.*S1E15/).click();

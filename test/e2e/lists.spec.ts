@@ -7,7 +7,7 @@ import {
   openTab,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
-import {completeSignIn} from './support/signIn';
+import {completeSignIn, signOut} from './support/signIn';
 
 const TITLE_ID = 'tt9900000001';
 
@@ -119,8 +119,7 @@ test('a list left open at sign-out becomes a sign-in prompt', async ({page, serv
   const {owner, list} = await createList(server);
   await openAsMember(page, owner, `/lists/${list.id}`);
   await openTab(page, 'Profile');
-  await getButton(page, 'Sign out').click();
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await signOut(page);
   await openTab(page, 'Library');
   await expect(getVisibleText(page, 'Sign in to create a list or join one.')).toBeVisible();
 });

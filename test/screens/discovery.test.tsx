@@ -1,5 +1,5 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {RefreshControl} from 'react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo, RefreshControl} from 'react-native';
 import {createCard} from '../support/libraryDevice';
 import {renderApp} from './support/renderApp';
 
@@ -24,6 +24,17 @@ test.each(['', 'browse', 'coming-soon'])('pulling down refreshes foyer://%s', as
   name = 'After';
   fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
   expect(await screen.findByRole('button', {name: /^After/})).toBeOnTheScreen();
+});
+
+test('a pull to refresh that fails says so', async () => {
+  renderApp('facts/award');
+  await screen.findByText('You’re offline');
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('Foyer can’t be reached'),
+    ),
+  );
 });
 
 test("Home requests the new day's pick at the device's midnight", async () => {

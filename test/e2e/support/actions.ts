@@ -15,6 +15,10 @@ export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', {name}).first();
 }
 
+export function getCheckbox(page: Page, name: string) {
+  return page.getByRole('checkbox', {name, exact: true});
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', {name, exact: true}).click();
 }

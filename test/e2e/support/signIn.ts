@@ -13,3 +13,9 @@ export async function completeSignIn(page: Page, server: TestServer, email: stri
   await codeInput.press('Enter');
   await expect(codeInput).toBeHidden();
 }
+
+/** Signs out from the open Profile screen. */
+export async function signOut(page: Page) {
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+}

@@ -1,6 +1,7 @@
 import {cleanup, configure, render} from '@testing-library/react-native';
 import {AxiosError, type InternalAxiosRequestConfig} from 'axios';
 import {Image, Linking, TextInput, View} from 'react-native';
+import {FlashMessageManager} from 'react-native-flash-message';
 import {createApp} from '../../../src/App';
 import {api} from '../../../src/services/api';
 import type {Platform} from '../../../src/services/platform';
@@ -8,6 +9,10 @@ import {queryClient} from '../../../src/services/queryClient';
 import {cacheStorage, stateStorage} from '../../../src/services/storage';
 
 configure({asyncUtilTimeout: 20_000});
+
+// A notice that unmounts while it slides in leaves a timer that outlives the test file. Tests
+// observe notices through AccessibilityInfo instead.
+FlashMessageManager.setDisabled(true);
 
 /** Returns the JSON body for a request, or undefined to fail it as unreachable. */
 type Responder = (request: InternalAxiosRequestConfig) => unknown;
