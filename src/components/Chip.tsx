@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, RefObject} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, glassSurface, radii, sizes, spacing} from '../styles/theme';
 import {Icon, type IconName} from './Icon';
@@ -35,9 +35,16 @@ export function ChipGroup({children}: {children: ReactNode}): ReactElement {
 }
 
 /** Chips in one horizontally scrolling line, with the screen's gutters. */
-export function ChipScroller({children}: {children: ReactNode}): ReactElement {
+export function ChipScroller({
+  ref,
+  children,
+}: {
+  ref?: RefObject<ScrollView | null>;
+  children: ReactNode;
+}): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

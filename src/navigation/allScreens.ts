@@ -81,6 +81,5 @@ export const ALL_SCREENS: Record<ScreenName, ScreenDefinition> = {
   Round: {component: RoundScreen, path: 'round/:code'},
 
   Profile: {component: ProfileScreen, path: 'profile', tab: 'ProfileTab'},
-
   Import: {component: ImportScreen, path: 'import', tab: 'ProfileTab'},
 };

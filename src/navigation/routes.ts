@@ -41,7 +41,6 @@ export type StackRoutes = {
   Round: {code: string};
 
   Profile: undefined;
-
   Import: undefined;
 };
 export type ScreenName = keyof StackRoutes;

@@ -5,6 +5,7 @@ import {
   auditScreen,
   disconnectServer,
   getButton,
+  getCheckbox,
   getVisibleText,
   openAsMember,
   openTab,
@@ -121,7 +122,7 @@ test("For you lists an unreleased title from a guest's watchlist", async ({page}
   await expect(getHeading(page, 'Tomorrow')).toBeVisible();
   await auditScreen(page, 'coming-soon');
   await getButton(page, /^Saltlight: True North/).click();
-  await page.getByRole('checkbox', {name: 'Watchlist', exact: true}).click();
+  await getCheckbox(page, 'Watchlist').click();
   await openTab(page, 'Coming Soon');
   await openTab(page, 'For you');
   await expect(page.getByRole('switch')).toHaveAccessibleName('Remind me of Saltlight: True North');

@@ -1,6 +1,6 @@
 import {markWatched} from '../support/library';
 import {storeTestTitles} from '../support/titles';
-import {auditScreen, getButton, getVisibleText, openAsMember} from './support/actions';
+import {auditScreen, getButton, getCheckbox, getVisibleText, openAsMember} from './support/actions';
 import {expect, test} from './support/fixtures';
 
 // A tall window lets the virtualized list render every row that the tests look for.
@@ -33,7 +33,7 @@ test('a career counts and filters the titles that the user has seen', async ({pa
   await markWatched(member, 'tt0133093');
   await openAsMember(page, member, '/person/Lkeanureeves');
   await expect(getVisibleText(page, /^Seen 1 of \d+$/)).toBeVisible();
-  await page.getByRole('checkbox', {name: 'Seen', exact: true}).click();
+  await getCheckbox(page, 'Seen').click();
   await expect(page.getByRole('button', {name: /, as /})).toHaveText([/The Matrix1999/]);
 });
 

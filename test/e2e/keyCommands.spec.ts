@@ -1,10 +1,10 @@
-import {openTab} from './support/actions';
+import {getCheckbox, openTab} from './support/actions';
 import {expect, test} from './support/fixtures';
 import {VIEWPORTS} from './support/viewports';
 
 test.use({viewport: VIEWPORTS.tablet});
 
-const getWatchlistToggle = page => page.getByRole('checkbox', {name: 'Watchlist', exact: true});
+const getWatchlistToggle = page => getCheckbox(page, 'Watchlist');
 
 test('⌘1 to ⌘5 open the tabs in order', async ({page}) => {
   await page.goto('/');

@@ -172,6 +172,11 @@ test.describe('a series', () => {
     await expect(page.getByText(special.plot)).toBeVisible();
   });
 
+  test('scrolls the season picker to the season that it opens on', async ({page}) => {
+    await page.goto(`${AIRING_SERIES}/season/5`);
+    await expect(page.getByRole('radio', {name: 'Season 5'})).toBeInViewport({ratio: 0.9});
+  });
+
   test('opens a long season in a virtualized list', async ({page, server}) => {
     const episodes = Array.from({length: 600}, (_, index) => ({
       season: 1,

@@ -1,6 +1,7 @@
 import {type SeasonOutline, SPECIALS_SEASON} from '@foyer/core/catalogue/episodes';
-import type {ReactElement} from 'react';
 import {t} from 'i18next';
+import {type ReactElement, useRef, useState} from 'react';
+import type {LayoutChangeEvent, ScrollView} from 'react-native';
 import {Chip, ChipScroller} from '../Chip';
 
 /** Returns the season numbers in display order: regular seasons, then specials. */
@@ -18,14 +19,19 @@ interface SeasonPickerProps {
 }
 
 export function SeasonPicker({seasons, selectedSeason, onSelect}: SeasonPickerProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const [initialSeason] = useState(selectedSeason);
+  const scrollChipIntoView = ({nativeEvent: {layout}}: LayoutChangeEvent): void =>
+    scrollRef.current?.scrollTo({x: Math.max(0, layout.x - layout.width), animated: false});
   return (
-    <ChipScroller>
+    <ChipScroller ref={scrollRef}>
       {listSeasonNumbers(seasons).map(number => (
         <Chip
           key={number}
           role="radio"
           label={formatSeasonName(number)}
           isSelected={number === selectedSeason}
+          onLayout={number === initialSeason ? scrollChipIntoView : undefined}
           onPress={() => onSelect(number)}
         />
       ))}

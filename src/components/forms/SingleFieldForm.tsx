@@ -31,6 +31,7 @@ export function SingleFieldForm({
   const submitForm = handleSubmit(async ({value}) => {
     try {
       await onSubmit(value);
+      // A form that edits a value keeps the saved text; one that creates something empties.
       reset({value: defaultValue ? value : ''});
     } catch (error) {
       setError('value', {message: getErrorMessage(error)});
