@@ -31,7 +31,7 @@ const inviteParams = z.object({inviteCode: inviteCodeSchema});
 const nameBody = z.object({name: listNameSchema});
 const noContent = {204: z.undefined()};
 
-function getCaller(request: FastifyRequest<{Params: {listId: string}}>): Membership {
+function getCaller(request: FastifyRequest & {params: {listId: string}}): Membership {
   return {listId: request.params.listId, userId: requireUser(request).id};
 }
 
@@ -142,7 +142,7 @@ export function registerMemberRoutes(api: Api, context: ServerContext): void {
   const {db} = context;
 
   async function getInvite(
-    request: FastifyRequest<{Params: {inviteCode: string}}>,
+    request: FastifyRequest & {params: {inviteCode: string}},
   ): Promise<ListInvite> {
     const invite = await findInvite(db, request.params.inviteCode, request.user?.id);
     await limitCodeGuessing(context, request, invite !== undefined);

@@ -19,7 +19,7 @@ import type {CatalogueTables, EntityKind} from '../tables';
 import {findEntryPage} from './entries';
 import {countSeenTitles, createSummaryLoader, type SummaryLoader} from './summary';
 
-type FilmographyRequest = FastifyRequest<{Params: {id: string}; Querystring: FilmographyQuery}>;
+type FilmographyRequest = FastifyRequest & {params: {id: string}; query: FilmographyQuery};
 
 /** Returns the page with all of the entity's columns. Each route's schema keeps those of its kind. */
 async function loadFilmography(
