@@ -1,7 +1,22 @@
+import {personPageSchema} from '@foyer/core/catalogue/filmography';
+import {titlePageSchema} from '@foyer/core/catalogue/titlePage';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo, RefreshControl} from 'react-native';
 import {createCard} from '../support/libraryDevice';
 import {renderApp} from './support/renderApp';
+
+const EMPTY_SUMMARY = {
+  titleCount: 0,
+  seenCount: null,
+  ...createEmptyArrays(personPageSchema.shape.summary.unwrap()),
+};
+const EMPTY_TITLE_PAGE = {...createCard('tt0000002'), ...createEmptyArrays(titlePageSchema)};
+
+/** Returns an empty array for each array field of the object schema `schema`. */
+function createEmptyArrays(schema) {
+  const fieldNames = Object.keys(schema.shape).filter(name => schema.shape[name].type === 'array');
+  return Object.fromEntries(fieldNames.map(name => [name, []]));
+}
 
 /** Renders `path` against a server whose only title is named by `getName`. */
 function renderWithTitle(path, getName) {
@@ -11,20 +26,35 @@ function renderWithTitle(path, getName) {
       '/home': {pick: {...title, plot: ''}, rows: []},
       '/browse': {year: 2000, titles: [title], nextCursor: null},
       '/coming-soon': {releases: [{date: '2099', title}], nextCursor: null},
+      '/people/Q1': {
+        kind: 'person',
+        id: 'Q1',
+        name: 'Person',
+        portraitUrl: null,
+        credits: [{...title, titleId: title.id, roles: ['actor']}],
+        summary: EMPTY_SUMMARY,
+      },
+      '/titles/tt0000002': {
+        ...EMPTY_TITLE_PAGE,
+        similar: [{title, reason: {type: 'genres', name: 'Drama'}}],
+      },
     }[url];
   });
 }
 
 afterEach(() => jest.useRealTimers());
 
-test.each(['', 'browse', 'coming-soon'])('pulling down refreshes foyer://%s', async path => {
-  let name = 'Before';
-  renderWithTitle(path, () => name);
-  await screen.findByRole('button', {name: /^Before/});
-  name = 'After';
-  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
-  expect(await screen.findByRole('button', {name: /^After/})).toBeOnTheScreen();
-});
+test.each(['', 'browse', 'coming-soon', 'person/Q1', 'title/tt0000002'])(
+  'pulling down refreshes foyer://%s',
+  async path => {
+    let name = 'Before';
+    renderWithTitle(path, () => name);
+    await screen.findByRole('button', {name: /^Before/});
+    name = 'After';
+    fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+    expect(await screen.findByRole('button', {name: /^After/})).toBeOnTheScreen();
+  },
+);
 
 test('a pull to refresh that fails says so', async () => {
   renderApp('facts/award');
