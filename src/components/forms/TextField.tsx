@@ -17,7 +17,7 @@ export function Input({label, style, ...props}: InputProps): ReactElement {
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.violet}
       maxFontSizeMultiplier={2}
-      style={[inputSurface, props.multiline && styles.multiline, style]}
+      style={[styles.input, props.multiline && styles.multiline, style]}
       {...props}
     />
   );
@@ -32,6 +32,7 @@ export function TextField({error, style, ...props}: InputProps & {error?: string
 }
 
 const styles = StyleSheet.create({
+  input: inputSurface,
   multiline: {minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top'},
   invalid: {borderColor: colors.danger},
 });
