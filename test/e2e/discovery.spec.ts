@@ -162,8 +162,9 @@ test('Double bill suggests the sequel with its reason, then another title', asyn
 
 test('Compare shows two titles side by side', async ({page}) => {
   await page.goto('/compare/tt0133093');
-  await page.getByRole('searchbox').fill('extra terrestrial');
+  await expect(page.getByRole('searchbox')).toBeVisible();
   await auditScreen(page, 'compare-picker');
+  await page.getByRole('searchbox').fill('extra terrestrial');
   await getButton(page, /^E\.T\./).click();
   await expect(page.getByRole('group', {name: 'Age rating'})).toHaveText('Age ratingRPG');
   await expect(page.getByRole('group', {name: 'IMDb'}).getByLabel('Higher')).toHaveCount(1);

@@ -23,7 +23,7 @@ function renderWithTitle(path, getName) {
   renderApp(path, ({url, params}) => {
     const title = createCard('tt0000001', {name: getName(params)});
     return {
-      '/home': {pick: {...title, plot: ''}, rows: []},
+      '/home': {pick: path ? null : {...title, plot: ''}, rows: []},
       '/browse': {year: 2000, titles: [title], nextCursor: null},
       '/coming-soon': {releases: [{date: '2099', title}], nextCursor: null},
       '/people/Q1': {

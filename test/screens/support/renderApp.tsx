@@ -1,4 +1,5 @@
-import {cleanup, configure, render} from '@testing-library/react-native';
+import {notifyManager} from '@tanstack/react-query';
+import {act, cleanup, configure, render} from '@testing-library/react-native';
 import {AxiosError, type InternalAxiosRequestConfig} from 'axios';
 import {Image, Linking, TextInput, View} from 'react-native';
 import {FlashMessageManager} from 'react-native-flash-message';
@@ -13,6 +14,7 @@ configure({asyncUtilTimeout: 20_000});
 // A notice that unmounts while it slides in leaves a timer that outlives the test file. Tests
 // observe notices through AccessibilityInfo instead.
 FlashMessageManager.setDisabled(true);
+notifyManager.setNotifyFunction(notify => act(notify));
 
 /** Returns the JSON body for a request, or undefined to fail it as unreachable. */
 type Responder = (request: InternalAxiosRequestConfig) => unknown;
