@@ -1,21 +1,12 @@
 import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
-import {once} from 'node:events';
 import {rm} from 'node:fs/promises';
-import {type AddressInfo, createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
+import {findFreePort} from '../ports';
 
 const runCommand = promisify(execFile);
-
-async function findFreePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const {port} = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
-}
 
 /** Starts a temporary PostgreSQL server, which a test can crash without affecting other tests. */
 export async function startPostgresCluster() {
