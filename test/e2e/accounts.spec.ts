@@ -77,8 +77,10 @@ test('a revoked token opens sign-in', async ({page, server}) => {
   const member = await server.createMember();
   await openAsMember(page, member, '/profile');
   await expect(getButton(page, 'Edit name')).toBeVisible();
+  // The app is closed first, or a request in flight could receive the 401 before the restart.
+  await page.goto('about:blank');
   await member.api.delete('/auth/session');
-  await page.reload();
+  await page.goto('/profile');
   await expect(page.getByLabel('E-mail address')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getVisibleText(page, 'Sign in again')).toBeVisible();
