@@ -12,9 +12,9 @@ test.each([
 });
 
 test.each([
-  [45, '45 min'],
+  [45, '45\u00A0min'],
   [120, '2h'],
-  [136, '2h 16m'],
+  [136, '2h\u00A016m'],
 ])('%i minutes is %s', (minutes, expected) => {
   expect(formatDuration(minutes)).toBe(expected);
 });

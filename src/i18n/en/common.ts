@@ -37,10 +37,11 @@ export const common = {
   scoreLabel: 'Score {{score}} out of 10',
   kind: {movie: 'Film', series: 'Series'},
   kindPlural: {movie: 'Films', series: 'Series'},
+  // No-break spaces keep a duration on one line.
   duration: {
-    hoursAndMinutes: '{{hours}}h {{minutes}}m',
+    hoursAndMinutes: '{{hours}}h\u00A0{{minutes}}m',
     hours: '{{hours}}h',
-    minutes: '{{minutes}} min',
+    minutes: '{{minutes}}\u00A0min',
   },
   tabs: {
     HomeTab: 'Home',
