@@ -3,7 +3,6 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {setTimeout} from 'node:timers/promises';
-import {createSession} from '@foyer/server/accounts/sessions';
 import {createContext, type ServerOptions} from '@foyer/server/context';
 import {createApp} from '@foyer/server/http/app';
 import {createWorkerOptions, listJobs} from '@foyer/server/jobs/worker';
@@ -15,6 +14,7 @@ import {createAdjustableClock} from '../../dev/server/adjustableClock';
 import {dropDatabase, ensureDatabase, getDatabaseUrl} from '../../dev/server/databases';
 import type {StandIns} from '../../dev/server/devRoutes';
 import {startMailbox} from '../../dev/server/mailbox';
+import {insertMember} from './members';
 
 const HANDLER_TIMEOUT_MS = 5000;
 export const DAY_MS = 24 * 60 * 60 * 1000;
@@ -91,17 +91,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     guest: createApiClient(url),
 
     /** Creates a signed-in user at the start of the trial. */
-    async createMember(displayName = 'Member') {
-      const now = clock.now();
-      const email = `${randomUUID()}@example.com`;
-      const trialEndsAt = new Date(now.getTime() + 3 * DAY_MS);
-      const {id} = await context.db
-        .insertInto('users')
-        .values({email, displayName, createdAt: now, trialEndsAt})
-        .returning('id')
-        .executeTakeFirstOrThrow();
-      const token = await createSession(context.db, id, now);
-      return {id, email, token, api: createApiClient(url, token)};
+    async createMember(displayName?: string) {
+      const member = await insertMember(context, displayName);
+      return {...member, api: createApiClient(url, member.token)};
     },
 
     /** Runs the job `name` directly. No worker runs in tests. */
